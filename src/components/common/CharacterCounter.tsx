@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { countCharacters, formatCount } from '../../domain/text';
+import { AppText } from './AppText';
+
+interface CharacterCounterProps {
+  text: string;
+  maxCharacters: number;
+}
+
+/** The counter appears once the text has reached this share of its limit. */
+const VISIBLE_FROM = 0.9;
+
+export function CharacterCounter({
+  text,
+  maxCharacters,
+}: CharacterCounterProps): ReactElement | null {
+  const threshold = maxCharacters * VISIBLE_FROM;
+  // A text has no more graphemes than UTF-16 units, so a short one needs no segmenting.
+  if (text.length < threshold) return null;
+  const characterCount = countCharacters(text);
+  if (characterCount < threshold) return null;
+
+  const excessCount = characterCount - maxCharacters;
+  if (excessCount > 0) {
+    return (
+      <AppText variant="caption" color="error" role="alert" style={styles.counter}>
+        {formatCount(excessCount, 'Zeichen', 'Zeichen')} zu viel. Bitte kürze den Text.
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="caption" color="textSecondary" style={styles.counter}>
+      {characterCount.toLocaleString('de-DE')} von{' '}
+      {formatCount(maxCharacters, 'Zeichen', 'Zeichen')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { textAlign: 'right' },
+});

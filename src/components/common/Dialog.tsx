@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fixedColors, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface DialogProps {
+  title: string;
+  /** Called by Android's back button and by the screen reader's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.centering}
+        >
+          <Card aria-modal onAccessibilityEscape={onDismiss} style={styles.dialog}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: fixedColors.backdrop },
+  centering: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: { width: '100%', maxWidth: 360, padding: spacing.xl },
+});

@@ -1,0 +1,61 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { shadows, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+
+interface ToastCardProps {
+  icon: IconName;
+  color: 'primary' | 'error';
+  text?: string;
+}
+
+const VISIBILITY_MS = 5000;
+
+function ToastCard({ icon, color, text }: ToastCardProps): ReactElement | null {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  if (!text) return null;
+  return (
+    <Card style={styles.toast}>
+      <Icon name={icon} color={color} />
+      <AppText variant="label" style={styles.text}>
+        {text}
+      </AppText>
+    </Card>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastCard icon="checkmark-circle" color="primary" text={text1} />,
+  info: ({ text1 }) => <ToastCard icon="information-circle" color="primary" text={text1} />,
+  error: ({ text1 }) => <ToastCard icon="alert-circle" color="error" text={text1} />,
+};
+
+/** Renders what `Toast.show({ type, text1 })` asks for. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.headerHeight}
+      visibilityTime={VISIBILITY_MS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.md,
+    boxShadow: shadows.floating,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import type { LoreEntry } from '../../types/content';
+import { SOURCES } from '../sources';
+
+export const CHRISTMAS_NIGHT_LORE = {
+  speakingAnimals: {
+    id: 'speaking-animals',
+    title: 'Wenn die Tiere reden',
+    text: 'Um Mitternacht, erzählte man sich, können die Tiere sprechen. Sie zu belauschen galt als gefährlich. Auch hieß es, das Vieh erhebe sich zu dieser Stunde oder knie vor dem neugeborenen Christkind nieder.',
+    origin: 'custom',
+    region: 'Alpen und weite Teile Europas',
+    sources: [SOURCES.miles],
+  },
+  christmasLog: {
+    id: 'christmas-log',
+    title: 'Der Christklotz',
+    text: 'Vor dem Schlafengehen legte man einen Klotz ins Feuer, der die ganze Nacht brennen sollte. Die Reste hob man gegen Brand und Unglück auf. In Hessen und Westfalen wurde der verkohlte Christbrand wieder entzündet, wenn ein Gewitter drohte.',
+    origin: 'custom',
+    region: 'Thüringen, Hessen, Westfalen',
+    sources: [SOURCES.miles],
+  },
+  nineDishes: {
+    id: 'nine-dishes',
+    title: 'Das Neunerlei',
+    text: 'Neun Speisen kamen im Erzgebirge am Heiligen Abend auf den Tisch, und jede hatte ihre Bedeutung. Linsen und Hirse standen für Geld, die Klöße für Taler.',
+    origin: 'custom',
+    region: 'Erzgebirge',
+    sources: [SOURCES.john],
+  },
+  wakingTrees: {
+    id: 'waking-trees',
+    title: 'Die Bäume wecken',
+    text: 'In der Christnacht ging der Tiroler Bauer zu seinen Obstbäumen und klopfte mit den Fingerknöcheln an. Sie sollten aufwachen, sagte er ihnen, und Früchte tragen.',
+    origin: 'custom',
+    region: 'Tirol',
+    sources: [SOURCES.miles],
+  },
+  wrappedBread: {
+    id: 'wrapped-bread',
+    title: 'Brot, Salz und ein Licht',
+    text: 'Nach dem Essen schlug man Brot, Salz und eine Weihnachtskerze ins Tischtuch ein und ließ alles bis zum Morgen liegen. Die Quelle nennt das beim Mahl der drei „heiligen Abende“: Weihnachten, Silvester und Dreikönig.',
+    origin: 'custom',
+    region: 'Schwarzenberg im Erzgebirge',
+    sources: [SOURCES.daehnhardt],
+  },
+  milkForMary: {
+    id: 'milk-for-mary',
+    title: 'Milch für das Christkind',
+    text: 'Während man in der Christmette war, stand daheim Milch bereit. Sie war für das Christkind und für Maria bestimmt.',
+    origin: 'custom',
+    region: 'Tirol',
+    sources: [SOURCES.miles],
+  },
+  midnightBlossom: {
+    id: 'midnight-blossom',
+    title: 'Blüten im Schnee',
+    text: 'Von der Mitternacht der Christnacht erzählte man Wunder. Wasser werde zu Wein, hieß es, und mitten im Schnee stünden die Bäume in Blüte.',
+    origin: 'custom',
+    region: 'Weit verbreitet',
+    sources: [SOURCES.miles],
+  },
+  fullPails: {
+    id: 'full-pails',
+    title: 'Volle Eimer, leise Türen',
+    text: 'Am 23. Dezember musste fertig geputzt sein. Am 24. hatten bis elf Uhr vormittags Eimer, Ofen und Lampen gefüllt zu sein. Und niemand durfte die Türen schlagen.',
+    origin: 'custom',
+    region: 'Erzgebirge',
+    sources: [SOURCES.john],
+  },
+  graveLights: {
+    id: 'grave-lights',
+    title: 'Ein Bäumchen auf dem Grab',
+    text: 'In München schmückte man am Heiligen Abend auch die Gräber: mit immergrünen Zweigen und einem kleinen Baum, an dem Lichter brannten.',
+    origin: 'custom',
+    region: 'München',
+    sources: [SOURCES.miles],
+  },
+} satisfies Record<string, LoreEntry>;

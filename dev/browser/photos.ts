@@ -32,7 +32,7 @@ function drawSample(index: number): SamplePhoto {
   };
 }
 
-/** Keeps the photos in localStorage, whose quota holds about 200 of them. */
+/** Keeps the photos in localStorage, whose quota holds about 130 of them. */
 export function createBrowserPhotos(): FakePhotos {
   let nextIndex = 0;
   return createFakePhotos(localStorageFiles, () => drawSample(nextIndex++));

@@ -8,7 +8,7 @@ const SOURCE_RECORDS = {
     title: 'Grammatisch-kritisches Wörterbuch der Hochdeutschen Mundart',
     year: '1793–1801',
   },
-  annaberger: { author: 'Annaberger Lokalportal', title: 'Silvesterbräuche im alten Erzgebirge' },
+  annaberger: { author: 'annaberger.info', title: 'Silvesterbräuche im alten Erzgebirge' },
   apartmentTherapy: { author: 'Apartment Therapy', title: 'Beitrag über Vision Boards' },
   bartsch: {
     author: 'Karl Bartsch',
@@ -54,7 +54,7 @@ const SOURCE_RECORDS = {
   gerntrup: { author: 'Wilhelm Gerntrup', title: 'Wertlose römische Einfuhrware' },
   gfds: {
     author: 'Gesellschaft für deutsche Sprache',
-    title: 'Herkunft und Bedeutung von „zwischen den Jahren“',
+    title: 'Beitrag über die Wendung „zwischen den Jahren“',
   },
   greiner: {
     author: 'Ulrike Greiner',
@@ -99,7 +99,11 @@ const SOURCE_RECORDS = {
     author: 'Monis Bücher Piazza',
     title: 'Beitrag über Orakelkarten zu den Rauhnächten',
   },
-  myHeimat: { author: 'myheimat', title: 'Zwischen den Jahren', year: '2021' },
+  myHeimat: {
+    author: 'myheimat',
+    title: 'Beitrag über die Zeit zwischen den Jahren',
+    year: '2021',
+  },
   orellFuessli: {
     author: 'Orell Füssli Book Circle',
     title: 'Beitrag über einen Ratgeber zu den Rauhnächten',
@@ -107,12 +111,16 @@ const SOURCE_RECORDS = {
   ovid: { author: 'Ovid', title: 'Fasti' },
   pearson: { author: 'Carol S. Pearson', title: 'Awakening the Heroes Within', year: '1991' },
   pierer: { author: 'Pierer', title: 'Universal-Lexikon', year: '1857 ff.' },
-  regionalHistory: { author: 'Portal Regionalgeschichte', title: 'Alte Deutsche Monatsnamen' },
-  sagenAt: { author: 'Portal Sagen', title: 'Am Dreikönigstag' },
-  schoenmueller: { author: 'Roland Schönmüller', title: 'Das Spinnen war verboten', year: '2020' },
+  regionalHistory: { author: 'regionalgeschichte.net', title: 'Alte Deutsche Monatsnamen' },
+  sagenAt: { author: 'sagen.at', title: 'Am Dreikönigstag' },
+  schoenmueller: {
+    author: 'Roland Schönmüller',
+    title: 'Beitrag über die Thomasnacht in Franken',
+    year: '2020',
+  },
   selfCareWorkbook: {
-    author: 'Blog Queer Growing',
-    title: 'Rauhnächte: etwas Hintergrund zu meinem Selfcare-Arbeitsbuch',
+    author: 'queer.growing.support',
+    title: 'Beitrag über ein Arbeitsbuch zu den Rauhnächten',
     year: '2020',
   },
   sonntagsblatt: {

@@ -1,0 +1,77 @@
+import type { LoreEntry } from '../../types/content';
+import { SOURCES } from '../sources';
+
+export const FIGURE_LORE = {
+  wildHunt: {
+    id: 'wild-hunt',
+    title: 'Die Wilde Jagd',
+    text: 'Im Sturm, erzählte man sich, reitet ein Heer ruheloser Toter: die Wilde Jagd oder das Wütende Heer. Mindestens seit dem 17. Jahrhundert verbindet die deutsche Sage es mit der Weihnachtszeit.',
+    origin: 'custom',
+    region: 'Deutschland',
+    sources: [SOURCES.miles],
+  },
+  huntsmansOwl: {
+    id: 'huntsmans-owl',
+    title: 'Die Tut-Osel',
+    text: 'Dem wilden Jäger soll eine Eule vorausfliegen, die Tut-Osel. Wer unterwegs war, legte sich der Sage nach still auf den Bauch und ließ ihn vorüberziehen.',
+    origin: 'custom',
+    region: 'Harz, Thüringer Wald',
+    sources: [SOURCES.grimmLegends],
+  },
+  wanderingWoman: {
+    id: 'wandering-woman',
+    title: 'Eine Frau mit vielen Namen',
+    text: 'In der Mitte des Landes heißt sie Holle, im Süden Perchta oder Berchta, im Norden Frick, Gode oder Harke. In den Sagen zieht sie umher, belohnt und bestraft. Ob sie einmal eine Göttin war, ist umstritten.',
+    origin: 'custom',
+    region: 'Deutscher Sprachraum',
+    sources: [SOURCES.miles],
+  },
+  hollesBed: {
+    id: 'holles-bed',
+    title: 'Wenn es schneit',
+    text: 'Fielen die Flocken, so sagte man in Hessen und Thüringen: Frau Holle schüttelt ihr Bett.',
+    origin: 'custom',
+    region: 'Hessen, Thüringen',
+    sources: [SOURCES.miles, SOURCES.grimmLegends],
+  },
+  hollesFlax: {
+    id: 'holles-flax',
+    title: 'Frau Holla zieht umher',
+    text: 'Zu Weihnachten, erzählt die Sage, freut sich Frau Holla über frisch bestückte Spinnrocken und verspricht für jede Faser ein gutes Jahr. An Dreikönig muss sie zurück in den Hörselberg. Findet sie dann noch Flachs, gilt jede Faser ein böses Jahr. Darum räumten die Mägde am Abend zuvor die Rocken leer.',
+    origin: 'custom',
+    region: 'Thüringen',
+    sources: [SOURCES.grimmLegends],
+  },
+  hollesPond: {
+    id: 'holles-pond',
+    title: 'Der Teich auf dem Meißner',
+    text: 'Am Rand eines Moors liegt ein Teich, der Frau Holle gehören soll. Aus ihrem Brunnen, heißt es, kommen die neugeborenen Kinder. In der Tiefe habe sie einen Garten und verschenke daraus Blumen und Früchte. An die zwölf Nächte ist diese Sage nicht gebunden.',
+    origin: 'custom',
+    region: 'Meißner in Hessen',
+    sources: [SOURCES.grimmLegends],
+  },
+  gaudensHunt: {
+    id: 'gaudens-hunt',
+    title: 'Fru Gauden und ihre Töchter',
+    text: 'Eine reiche Frau und ihre 24 Töchter fanden die Jagd schöner als den Himmel und wünschten sich, ewig zu jagen. Da wurden die Töchter zu Hunden, und der Wagen stieg in die Wolken. Längst sind sie ihren Wunsch leid, sagt die Sage. Nur in den Zwölften können Menschen sie wahrnehmen.',
+    origin: 'custom',
+    region: 'Mecklenburg',
+    sources: [SOURCES.bartsch],
+  },
+  janus: {
+    id: 'janus',
+    title: 'Janus an der Tür',
+    text: 'Bei den Römern öffnet Janus das Jahr, der Gott mit den zwei Gesichtern. Wie ein Türhüter sieht er beide: den, der kommt, und den, der geht.',
+    origin: 'symbol',
+    region: 'Rom',
+    sources: [SOURCES.ovid],
+  },
+  noiseAndSweeping: {
+    id: 'noise-and-sweeping',
+    title: 'Lärmen und Kehren',
+    text: 'In den Bräuchen dieser Zeit wird viel gelärmt und gekehrt. Gelehrte haben beides als ein Hinausschaffen gelesen: Was schadet, soll aus dem Haus.',
+    origin: 'symbol',
+    region: 'Gelehrte Deutung',
+    sources: [SOURCES.miles],
+  },
+} satisfies Record<string, LoreEntry>;

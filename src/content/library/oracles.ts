@@ -1,0 +1,77 @@
+import type { LoreEntry } from '../../types/content';
+import { SOURCES } from '../sources';
+
+export const ORACLE_LORE = {
+  yearInMiniature: {
+    id: 'year-in-miniature',
+    title: 'Das Jahr im Kleinen',
+    text: 'Zwölf Nächte, zwölf Monate: Man sah in dieser kurzen Spanne ein kleines Abbild des kommenden Jahres.',
+    origin: 'symbol',
+    region: 'Oldenburg, Erzgebirge',
+    sources: [SOURCES.strackerjan, SOURCES.john],
+  },
+  weatherDays: {
+    id: 'weather-days',
+    title: 'Lostage',
+    text: 'Das Wetter jedes der zwölf Tage sollte für einen Monat des neuen Jahres stehen. Daran glaubten auch früher nicht alle. Ein Lexikon von 1841 nennt die Regel bereits grundlos.',
+    origin: 'custom',
+    region: 'Deutschland, Österreich',
+    sources: [SOURCES.brockhaus, SOURCES.frazer],
+  },
+  calendarIsMade: {
+    id: 'calendar-is-made',
+    title: 'Der Kalender wird gemacht',
+    text: 'In diesen Tagen, sagte man in Brake, werde der Kalender gemacht. Raureif galt dabei als Zeichen für ein fruchtbares Jahr.',
+    origin: 'custom',
+    region: 'Brake in Oldenburg',
+    sources: [SOURCES.strackerjan],
+  },
+  twelveCircles: {
+    id: 'twelve-circles',
+    title: 'Zwölf Kreise über der Tür',
+    text: 'Man zeichnete zwölf Kreise über die Tür oder auf Papier und teilte jeden in vier Viertel. War ein Teil des Tages trüb, wurde sein Viertel schraffiert. War er klar, blieb es leer.',
+    origin: 'custom',
+    region: 'Schwaben, ähnlich im Erzgebirge',
+    sources: [SOURCES.frazer, SOURCES.john],
+  },
+  onionCalendar: {
+    id: 'onion-calendar',
+    title: 'Der Zwiebelkalender',
+    text: 'Zwölf Zwiebelschalen bekamen je eine Prise Salz. Am nächsten Morgen sah man nach, wie feucht sie waren, und las daran den Regen der zwölf Monate ab.',
+    origin: 'custom',
+    region: 'Deutschland, Österreich, Schweiz',
+    sources: [SOURCES.frazer],
+  },
+  dreamMonths: {
+    id: 'dream-months',
+    title: 'Ein Traum für jeden Monat',
+    text: 'Im Erzgebirge ordnete man den Traum jeder Nacht einem Monat zu. Was man vor Mitternacht träumte, bezog man auf dessen Anfang, was danach kam, auf sein Ende.',
+    origin: 'custom',
+    region: 'Erzgebirge',
+    sources: [SOURCES.john],
+  },
+  frostFlowers: {
+    id: 'frost-flowers',
+    title: 'Eisblumen und Eiszapfen',
+    text: 'Auch das Fenster wurde gelesen. Eisblumen auf der Scheibe deutete man als fruchtbares Jahr, lange Eiszapfen als langen Flachs.',
+    origin: 'custom',
+    region: 'Erzgebirge',
+    sources: [SOURCES.john],
+  },
+  nutshellBoats: {
+    id: 'nutshell-boats',
+    title: 'Lichter in Nussschalen',
+    text: 'An manchen Winterabenden setzte man Nussschalen mit kleinen Kerzen aufs Wasser und sah ihnen zu. Trieben zwei zueinander, so las man darin ein Paar.',
+    origin: 'custom',
+    region: 'Deutschland',
+    sources: [SOURCES.miles],
+  },
+  threeBowls: {
+    id: 'three-bowls',
+    title: 'Salz, Brot oder Münze',
+    text: 'Unter Schüsseln versteckte man Salz, Brot und eine Münze und wählte eine davon, ohne zu wissen, was darunter lag. Das Salz stand für Kummer, das Brot für genug zu essen, die Münze für Reichtum.',
+    origin: 'custom',
+    region: 'Erzgebirge',
+    sources: [SOURCES.john],
+  },
+} satisfies Record<string, LoreEntry>;

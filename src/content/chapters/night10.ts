@@ -1,0 +1,60 @@
+import type { Chapter } from '../../types/content';
+import { FIGURE_LORE } from '../library/figures';
+import { INCENSE_LORE } from '../library/incense';
+import { NATURE_LORE } from '../library/nature';
+import { SOURCES } from '../sources';
+
+export const NIGHT_10: Chapter = {
+  night: 10,
+  theme: 'Wandlung',
+  intro: 'Manches zeigt seinen Wert erst, wenn du es eine Weile in der Tasche getragen hast.',
+  story: {
+    title: 'Frau Holla und der Bauer',
+    paragraphs: [
+      'Von Spänen war an der Saale schon die Rede. Die Sage erzählt so etwas gern zweimal, als wüsste sie, dass man es beim ersten Mal nicht glaubt. Diesmal ist es Frau Holla, die in den zwölf Nächten über Land fährt, und ihr Wagen hat Schaden genommen.',
+      'Ein Mann kam des Weges, der trug eine Axt. Sie bat ihn, ihr den Wagen zu richten, und er machte sich an die Arbeit. Die Schläge klangen weit in der kalten Luft. Es roch nach frischem Holz, und um seine Füße sammelten sich die Späne, hell und dünn, wie sie bei jeder solchen Arbeit abfallen.',
+      'Als er fertig war, sagte Frau Holla, er solle die Späne nehmen, das sei sein Lohn. Er sah auf den Boden. Was sollte er damit? Dergleichen kehrt man zusammen und wirft es ins Feuer. Nur so nebenher steckte er ein paar davon ein, drei mögen es gewesen sein. Die übrigen ließ er liegen.',
+      'Zu Hause waren sie Gold. Wann es geschehen war, an welcher Biegung des Weges, hätte er nicht sagen können. Er hatte sie die ganze Zeit bei sich gehabt. Da lief er zurück, so schnell er konnte, um den Rest zu holen. Aber es lag nichts mehr da. Ihm blieb, was er aufgehoben hatte, als es noch nach nichts aussah.',
+    ],
+    origin: 'custom',
+    region: 'Thüringen',
+    sources: [SOURCES.grimmLegends, SOURCES.thuringianLegends],
+  },
+  lore: [FIGURE_LORE.hollesBed, NATURE_LORE.hearthRenewal, INCENSE_LORE.pineResin],
+  archetype: {
+    name: 'Der Magier',
+    light:
+      'Er sieht eine Sache neu und handelt danach. So wird aus einer Einsicht eine Veränderung.',
+    shadow: 'Er weiß, wie man Menschen bewegt, und nutzt es zu ihrem Schaden.',
+    sentence: 'Ich sehe noch einmal hin und ändere, was ich ändern kann.',
+    origin: 'modern',
+  },
+  ritual: {
+    title: 'Drei Späne',
+    durationMinutes: 12,
+    steps: [
+      'Reiß drei schmale Streifen von einem Blatt Papier ab.',
+      'Schreib auf jeden etwas aus dem vergangenen Jahr, das nach nichts aussah: einen Umweg, eine lästige Arbeit, ein Gespräch im Vorbeigehen.',
+      'Dreh die Streifen um. Notiere auf der Rückseite, was daraus geworden ist oder was du seitdem weißt.',
+      'Bleibt eine Rückseite leer, lass sie leer. Manches ist einfach Holz.',
+    ],
+    offlineAction:
+      'Wickle jeden Streifen fest um deinen Stift, bis er sich kringelt wie ein Hobelspan. Steck die drei in die Tasche deiner Winterjacke und lass sie dort, bis du sie zufällig wiederfindest.',
+    origin: 'modern',
+  },
+  task: {
+    text: 'Such dir eine Arbeit aus, die du sonst nur hinter dich bringst, und ändere eine Sache daran: den Ort, das Tempo oder die Gesellschaft. Achte darauf, wie sie dir dann vorkommt.',
+    origin: 'modern',
+  },
+  questions: [
+    {
+      id: 'night10-1',
+      text: 'Was siehst du heute anders als vor einem Jahr, und wie kam es dazu?',
+    },
+    {
+      id: 'night10-2',
+      text: 'Welche deiner Fähigkeiten hältst du für wertlos, nur weil sie dir leichtfällt?',
+    },
+    { id: 'night10-3', text: 'Was hast du längst verstanden und noch nicht in die Tat umgesetzt?' },
+  ],
+};

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 import { instantSchema, nightNumberSchema, noteSchema } from './record';
 
+/** A night or a month as an object key. */
+const oneToTwelveKeySchema = v.pipe(v.string(), v.regex(/^([1-9]|1[0-2])$/));
+
 const releaseSchema = v.object({
   night: nightNumberSchema,
   mode: v.picklist(['tear', 'burn']),
@@ -52,11 +55,17 @@ export const cycleSchema = v.object({
   startDay: v.picklist([24, 25]),
   nightOneMonth: v.picklist(['jan', 'mar']),
   archivedAt: v.nullable(instantSchema),
-  wishes: v.variant('status', [draftWishesSchema, sealedWishesSchema]),
+  wishes: v.pipe(
+    v.variant('status', [draftWishesSchema, sealedWishesSchema]),
+    v.check(
+      (wishes) =>
+        wishes.status === 'draft' || wishes.unreleased.length + wishes.releases.length === 12,
+    ),
+  ),
   /** By night number. A night is present from its first action on. */
-  nights: v.record(v.string(), nightEntrySchema),
-  /** By month, 1 to 12. */
-  monthNotes: v.record(v.string(), noteSchema),
+  nights: v.record(oneToTwelveKeySchema, nightEntrySchema),
+  /** By month number. */
+  monthNotes: v.record(oneToTwelveKeySchema, noteSchema),
   transition: v.nullable(noteSchema),
   checklist: v.array(checklistItemSchema),
   updatedAt: instantSchema,

@@ -12,3 +12,6 @@ export const nightNumberSchema = v.pipe(v.number(), v.integer(), v.minValue(1), 
 export const noteSchema = v.object({ text: v.string(), updatedAt: instantSchema });
 
 export type Note = v.InferOutput<typeof noteSchema>;
+
+/** The `updatedAt` of a default value, so that any change by the user is newer. */
+export const NEVER_UPDATED = new Date(0).toISOString();

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { instantSchema } from './record';
+import { instantSchema, NEVER_UPDATED } from './record';
 
 export const settingsSchema = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
@@ -37,5 +37,5 @@ export const DEFAULT_SETTINGS: Settings = {
   backupOfferDismissedYear: null,
   cardSeed: null,
   cardTurnedOn: null,
-  updatedAt: new Date(0).toISOString(),
+  updatedAt: NEVER_UPDATED,
 };

@@ -1,0 +1,45 @@
+import { WISH_COUNT } from '../constants/limits';
+import { DEFAULT_CHECKLIST } from '../content/preparation';
+import type { Cycle, CycleChoices } from '../types/cycle';
+import { NEVER_UPDATED } from '../types/record';
+import { getSeasonYear } from './season';
+import { openThirteenthWish } from './wishes';
+
+/** Creates the cycle of the season at `now`. Unsealed drafts of `previous` carry over. */
+export function createCycle(choices: CycleChoices, now: Date, previous?: Cycle): Cycle {
+  const drafts =
+    previous?.wishes.status === 'draft'
+      ? previous.wishes.drafts
+      : Array.from({ length: WISH_COUNT }, () => ({ text: '', updatedAt: NEVER_UPDATED }));
+  return {
+    year: getSeasonYear(now),
+    startDay: choices.startDay,
+    nightOneMonth: choices.nightOneMonth,
+    archivedAt: null,
+    wishes: { status: 'draft', drafts },
+    nights: {},
+    monthNotes: {},
+    transition: null,
+    checklist: DEFAULT_CHECKLIST.map((item) => ({
+      ...item,
+      done: false,
+      updatedAt: NEVER_UPDATED,
+    })),
+    updatedAt: now.toISOString(),
+  };
+}
+
+/**
+ * Archives a cycle that has a successor, and makes the newest current again if its season has not
+ * ended. Returns the unchanged `cycle` if its archive state is right.
+ */
+export function reconcileArchiveState(cycle: Cycle, newestYear: number, now: Date): Cycle {
+  const isArchived = cycle.archivedAt !== null;
+  if (cycle.year < newestYear && !isArchived) {
+    return openThirteenthWish({ ...cycle, archivedAt: now.toISOString() }, now);
+  }
+  if (cycle.year === newestYear && isArchived && cycle.year >= getSeasonYear(now)) {
+    return { ...cycle, archivedAt: null };
+  }
+  return cycle;
+}

@@ -1,0 +1,7 @@
+export interface Clock {
+  now(): Date;
+}
+
+export function createDeviceClock(): Clock {
+  return { now: () => new Date() };
+}

@@ -67,7 +67,7 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 16,
     themeId: 'body',
-    question: 'Was war am Abend vor deiner letzten gut durchschlafenen Nacht anders?',
+    question: 'Wo hast du einmal wunderbar geschlafen, und woran lag es?',
   },
 
   { id: 17, themeId: 'closeness', question: 'Mit wem kannst du gut schweigen?' },

@@ -17,7 +17,8 @@ export const MONTH_NAMES: readonly MonthName[] = [
   {
     name: 'März',
     oldName: 'Lenzing',
-    meaning: 'Der Monat der länger werdenden Tage, mit altem Wortstamm und junger Endung.',
+    meaning:
+      'Der Monat der länger werdenden Tage; der Wortstamm ist alt, die Form fanden wir nur in neueren Listen.',
     origin: 'custom',
   },
   {
@@ -42,7 +43,8 @@ export const MONTH_NAMES: readonly MonthName[] = [
   {
     name: 'Juli',
     oldName: 'Heuert',
-    meaning: 'Der Monat der Heuernte, mit altem Wortstamm und junger Endung.',
+    meaning:
+      'Der Monat der Heuernte; der Wortstamm ist alt, die Form fanden wir nur in neueren Listen.',
     origin: 'custom',
   },
   {

@@ -142,7 +142,11 @@ const SOURCE_RECORDS = {
   thuringianLegends: { author: 'Nach Prätorius und Börner', title: 'Sagen aus Thüringen' },
   tischner: { author: 'Heinrich Tischner', title: 'Diskussion Raunächte' },
   wdr: { author: 'WDR', title: 'Beitrag über die Rauhnächte' },
-  wenzig: { author: 'Josef Wenzig', title: 'Westslawischer Märchenschatz', year: '1857' },
+  wenzig: {
+    author: 'Josef Wenzig',
+    title: 'Westslawischer Märchenschatz, nach Zusammenfassungen',
+    year: '1857',
+  },
   wikinewsGloeckler: { author: 'Wikinews', title: 'Ebenseer Glöcklerlauf' },
   wikipediaDreamBoard: { author: 'Wikipedia', title: 'Dream board' },
   wikipediaThomasDay: { author: 'Wikipedia', title: 'Thomastag' },

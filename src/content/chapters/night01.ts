@@ -38,7 +38,7 @@ export const NIGHT_01: Chapter = {
       'Such dir einen Platz, an den du an diesen zwölf Abenden zurückkommen magst. Eine Ecke des Küchentischs reicht. Räum sie frei.',
       'Stell eine Kerze auf eine feuerfeste Unterlage, mit Abstand zu Vorhängen und Zweigen. Daneben kommen ein leeres Glas und ein Krug oder eine Flasche mit Wasser.',
       'Zünde die Kerze an und mach das andere Licht aus. Bleib bei ihr, solange sie brennt.',
-      'Denk an drei Dinge, auf die im vergangenen Jahr Verlass war. Gieß für jedes einen Schluck Wasser ins Glas.',
+      'Denk an drei Dinge, auf die in den letzten zwölf Monaten Verlass war. Gieß für jedes einen Schluck Wasser ins Glas.',
       'Sprich den Satz dieser Nacht, laut oder leise.',
     ],
     offlineAction:
@@ -56,7 +56,7 @@ export const NIGHT_01: Chapter = {
     },
     {
       id: 'night01-2',
-      text: 'Was ist im vergangenen Jahr besser ausgegangen, als du befürchtet hattest?',
+      text: 'Was ist im alten Jahr besser ausgegangen, als du befürchtet hattest?',
     },
     { id: 'night01-3', text: 'Welche Hoffnung möchtest du noch eine Weile für dich behalten?' },
   ],

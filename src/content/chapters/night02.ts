@@ -20,7 +20,7 @@ export const NIGHT_02: Chapter = {
     region: 'Märchen der Brüder Grimm',
     sources: [SOURCES.grimmTales],
   },
-  lore: [HOUSE_RULE_LORE.onlyNecessaryWork, ORACLE_LORE.dreamMonths, NATURE_LORE.dewBread],
+  lore: [HOUSE_RULE_LORE.onlyNecessaryWork, ORACLE_LORE.dreamMonths, NATURE_LORE.evergreens],
   archetype: {
     name: 'Der Verwaiste',
     light:

@@ -46,7 +46,7 @@ export const NIGHT_03: Chapter = {
     origin: 'modern',
   },
   questions: [
-    { id: 'night03-1', text: 'Wo hast du im vergangenen Jahr Ja gesagt und Nein gemeint?' },
+    { id: 'night03-1', text: 'Wo hast du zuletzt Ja gesagt und Nein gemeint?' },
     { id: 'night03-2', text: 'Welche Forderung an dich ist beim besten Willen nicht zu erfüllen?' },
     { id: 'night03-3', text: 'Wofür stehst du ein, auch wenn es ungemütlich wird?' },
   ],

@@ -34,7 +34,7 @@ export const NIGHT_04: Chapter = {
     steps: [
       'Füll eine Schüssel oder das Waschbecken mit angenehm warmem Wasser. Leg ein Handtuch bereit und, wenn du hast, etwas Creme oder Öl.',
       'Sieh dir deine Hände an, außen und innen. Was haben sie heute alles gehalten?',
-      'Geh in Gedanken durch, für wen sie im vergangenen Jahr gekocht, getragen, getippt oder gewartet haben.',
+      'Geh in Gedanken durch, für wen sie in letzter Zeit gekocht, getragen, getippt oder gewartet haben.',
       'Frag dich, was du selbst morgen früh gern vorfinden würdest. Stell es dir hin wie für einen Gast: die Tasse, die warmen Socken.',
     ],
     offlineAction:
@@ -48,7 +48,7 @@ export const NIGHT_04: Chapter = {
   questions: [
     {
       id: 'night04-1',
-      text: 'Um wen oder was hast du dich im vergangenen Jahr am meisten gekümmert?',
+      text: 'Um wen oder was hast du dich seit dem letzten Winter am meisten gekümmert?',
     },
     { id: 'night04-2', text: 'Wo gibst du gern, und wo wartest du insgeheim auf Dank?' },
     {

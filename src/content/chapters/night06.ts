@@ -55,7 +55,7 @@ export const NIGHT_06: Chapter = {
   questions: [
     {
       id: 'night06-1',
-      text: 'Was ist im vergangenen Jahr zu Ende gegangen, ohne dass du dich verabschiedet hast?',
+      text: 'Was ist im alten Jahr zu Ende gegangen, ohne dass du dich verabschiedet hast?',
     },
     { id: 'night06-2', text: 'Woran hältst du nur noch aus Gewohnheit fest?' },
     { id: 'night06-3', text: 'Was ist dein Pflug: Was kommt in jedem Fall mit ans andere Ufer?' },

@@ -1,7 +1,6 @@
 import type { Chapter } from '../../types/content';
 import { FIGURE_LORE } from '../library/figures';
 import { NATURE_LORE } from '../library/nature';
-import { ORACLE_LORE } from '../library/oracles';
 import { SOURCES } from '../sources';
 
 export const NIGHT_07: Chapter = {
@@ -13,14 +12,14 @@ export const NIGHT_07: Chapter = {
     paragraphs: [
       'In den Zwölften, erzählte man in Mecklenburg, fährt Fru Gode mit ihren Hunden durch die Luft. Das Land ist dort weit und der Himmel groß, und wenn nachts der Wind über die Felder kommt, kann man vieles darin hören. Einmal ging ihre Fahrt über den Hof eines armen Mannes hinweg, hoch über das niedrige Dach, und verlor sich in der Ferne.',
       'Als es wieder still war, fand der Mann vor seiner Tür einen kleinen Hund. Da saß er auf der kalten Schwelle, eine Handvoll Fell. Niemand hatte um ihn gebeten. Wer arm ist, weiß genau, was ein Esser mehr bedeutet, und woher dieser kam, konnte man sich denken.',
-      'Der Mann und seine Frau nahmen ihn herein und zogen ihn auf. Mehr sagt die Sage nicht über dieses Jahr. Aber wer je mit einem Tier gelebt hat, kennt den Rest: das Tappen auf dem Boden, den Napf, über den man steigt, das warme Gewicht am Fuß. Man hört ein Atmen im Dunkeln, und irgendwann gehört es zum Haus.',
-      'Genau nach einem Jahr war der Hund verschwunden. An der Stelle, wo er immer geschlafen hatte, lag ein Klumpen Gold. Für arme Leute war das ein großes Glück. Ob sie trotzdem noch manchmal zu dem leeren Platz hinübersahen, ist nicht überliefert.',
+      'Der Mann und seine Frau nahmen ihn herein und zogen ihn auf. Wer je mit einem Tier gelebt hat, kann sich die Tage ausmalen, die nun kamen: das Tappen auf dem Boden, den Napf, über den man steigt, das warme Gewicht am Fuß. Man hört ein Atmen im Dunkeln, und irgendwann gehört es zum Haus.',
+      'Genau nach einem Jahr war der Hund verschwunden. An der Stelle, wo er immer geschlafen hatte, lag ein Klumpen Gold. Für arme Leute war das ein großes Glück. Ob sie trotzdem noch manchmal zu dem leeren Platz hinübersahen? Man möchte es glauben.',
     ],
     origin: 'custom',
     region: 'Mecklenburg',
     sources: [SOURCES.bartsch],
   },
-  lore: [FIGURE_LORE.wanderingWoman, ORACLE_LORE.nutshellBoats, NATURE_LORE.mistletoe],
+  lore: [FIGURE_LORE.wanderingWoman, FIGURE_LORE.gaudensHunt, NATURE_LORE.mistletoe],
   archetype: {
     name: 'Der Liebende',
     light:
@@ -53,7 +52,7 @@ export const NIGHT_07: Chapter = {
     },
     {
       id: 'night07-2',
-      text: 'In welchem Augenblick des vergangenen Jahres warst du jemandem ganz nah?',
+      text: 'In welchem Augenblick der letzten Monate warst du jemandem ganz nah?',
     },
     {
       id: 'night07-3',

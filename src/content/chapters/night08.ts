@@ -20,7 +20,7 @@ export const NIGHT_08: Chapter = {
     region: 'Märchen der Brüder Grimm',
     sources: [SOURCES.grimmTales],
   },
-  lore: [HOUSE_RULE_LORE.broomBinding, ORACLE_LORE.twelveCircles, HOUSE_RULE_LORE.stillWheels],
+  lore: [HOUSE_RULE_LORE.broomBinding, ORACLE_LORE.twelveCircles, HOUSE_RULE_LORE.noLaundry],
   archetype: {
     name: 'Der Schöpfer',
     light:

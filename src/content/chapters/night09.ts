@@ -13,7 +13,7 @@ export const NIGHT_09: Chapter = {
       'Oben leuchtete ein Feuer. Zwölf Männer saßen im Kreis darum, den Widerschein auf den Gesichtern. Das waren die zwölf Monate. Maruschka trat heran und fragte höflich, ob sie sich wärmen dürfe.',
       'Den Stab hielt der Erste im Kreis, der Monat des Frostes, denn es war seine Zeit. Veilchen konnte er keine geben. Doch er wusste, wer es konnte, und reichte den Stab an den Dritten weiter, mit dem der Frühling beginnt. Da blühten die Veilchen, dunkelblau und duftend, als hätten sie nur darauf gewartet.',
       'An den Tagen darauf kam Maruschka wieder. Der Sechste, dem der frühe Sommer gehört, gab ihr Erdbeeren. Der Neunte, der den Herbst bringt, gab ihr zwei Äpfel. Jeder schenkte, was in seiner Zeit wächst, und keiner mehr als das.',
-      'Der Stiefschwester war es nicht genug. Sie stieg selbst auf den Berg und kam an dasselbe Feuer, zu denselben zwölf. Aber sie hatte nur grobe Worte für sie. Diesmal gab der Monat des Frostes den Stab nicht aus der Hand. Er schwang ihn.',
+      'Der Stiefschwester war es nicht genug. Sie stieg selbst auf den Berg und kam an dasselbe Feuer, zu denselben zwölf. Aber sie hatte nur grobe Worte für sie. Diesmal gab der Monat des Frostes den Stab nicht aus der Hand. Er schwang ihn. Und was das heißt, ahnt jeder, der einmal im Winter auf einem Berg gestanden hat.',
     ],
     origin: 'symbol',
     region: 'Slowakisches Märchen',

@@ -20,7 +20,7 @@ export const NIGHT_10: Chapter = {
     region: 'Thüringen',
     sources: [SOURCES.grimmLegends, SOURCES.thuringianLegends],
   },
-  lore: [FIGURE_LORE.hollesBed, NATURE_LORE.hearthRenewal, INCENSE_LORE.pineResin],
+  lore: [FIGURE_LORE.hollesBed, NATURE_LORE.greenTwig, INCENSE_LORE.emberPan],
   archetype: {
     name: 'Der Magier',
     light:
@@ -34,7 +34,7 @@ export const NIGHT_10: Chapter = {
     durationMinutes: 12,
     steps: [
       'Reiß drei schmale Streifen von einem Blatt Papier ab.',
-      'Schreib auf jeden etwas aus dem vergangenen Jahr, das nach nichts aussah: einen Umweg, eine lästige Arbeit, ein Gespräch im Vorbeigehen.',
+      'Schreib auf jeden etwas aus dem alten Jahr, das nach nichts aussah: einen Umweg, eine lästige Arbeit, ein Gespräch im Vorbeigehen.',
       'Dreh die Streifen um. Notiere auf der Rückseite, was daraus geworden ist oder was du seitdem weißt.',
       'Bleibt eine Rückseite leer, lass sie leer. Manches ist einfach Holz.',
     ],

@@ -55,7 +55,7 @@ export const NIGHT_12: Chapter = {
   questions: [
     {
       id: 'night12-1',
-      text: 'Welches Missgeschick des vergangenen Jahres ist inzwischen eine gute Geschichte?',
+      text: 'Welches deiner Missgeschicke ist inzwischen eine gute Geschichte?',
     },
     { id: 'night12-2', text: 'Wo würde eine dünne Lage Garn völlig genügen?' },
     {

@@ -29,7 +29,7 @@ export const HOUSE_RULE_LORE = {
   stillWheels: {
     id: 'still-wheels',
     title: 'Nichts soll sich drehen',
-    text: 'In Dänemark durfte zwischen den Festen nichts in Gang gesetzt werden, was sich dreht. In Deutschland ließ man das Dreschen sein.',
+    text: 'In Dänemark durfte zwischen Weihnachten und Neujahr nichts in Gang gesetzt werden, was sich dreht. In Deutschland ließ man das Dreschen sein.',
     origin: 'custom',
     region: 'Dänemark, Deutschland',
     sources: [SOURCES.miles],

@@ -13,7 +13,7 @@ export const INCENSE_LORE = {
   householdProcession: {
     id: 'household-procession',
     title: 'Der Gang durchs Haus',
-    text: 'Bei Einbruch der Nacht ging das ganze Haus durch alle Räume und Nebengebäude. Die Bäuerin trug Räuchergefäß und Weihwasser. Beräuchert wurden Menschen, Tiere und sogar das Festtagsbrot.',
+    text: 'Bei Einbruch der Nacht ging das ganze Haus durch alle Räume und Nebengebäude. Die Bäuerin trug Räuchergefäß und Weihwasser. Beräuchert wurden Menschen, Tiere und sogar das Weihnachtsbrot.',
     origin: 'custom',
     region: 'Tirol',
     sources: [SOURCES.miles],
@@ -21,7 +21,7 @@ export const INCENSE_LORE = {
   pineResin: {
     id: 'pine-resin',
     title: 'Harz, die ganze Nacht',
-    text: 'In Schlesien verbrannte man zwischen den Festen Kiefernharz, und zwar die ganze Nacht hindurch.',
+    text: 'In Schlesien verbrannte man zwischen Weihnachten und Neujahr Kiefernharz, und zwar die ganze Nacht hindurch.',
     origin: 'custom',
     region: 'Schlesien',
     sources: [SOURCES.frazer],

@@ -28,7 +28,7 @@ export const MONTHS_AND_MOON_LORE = {
   },
   oldMonthStems: {
     id: 'old-month-stems',
-    title: 'Alte Stämme, neue Endungen',
+    title: 'Alte Wortstämme',
     text: 'Lenz, Ostern, Brache und Heu stecken schon in den Monatsnamen des 9. Jahrhunderts. Die Formen Lenzing und Heuert haben wir dagegen nur in neueren Listen gefunden. Auch die Endung „-mond“ soll erst am Ende des Mittelalters aufgekommen sein.',
     origin: 'custom',
     region: 'Deutscher Sprachraum',

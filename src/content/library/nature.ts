@@ -5,7 +5,7 @@ export const NATURE_LORE = {
   dewBread: {
     id: 'dew-bread',
     title: 'Brot mit Tau',
-    text: 'Dem Brot, das zum Fest gebacken wurde, schrieb man besondere Kraft zu, vor allem wenn der Tau der Festnacht es benetzt hatte. Im Norden gab man es in den zwölf Tagen dem Vieh ins Futter.',
+    text: 'Dem Brot, das zu Weihnachten gebacken wurde, schrieb man besondere Kraft zu, vor allem wenn der Tau jener Nacht es benetzt hatte. Im Norden gab man es in den zwölf Tagen dem Vieh ins Futter.',
     origin: 'custom',
     region: 'Franken, Norddeutschland',
     sources: [SOURCES.miles],
@@ -21,7 +21,7 @@ export const NATURE_LORE = {
   shareForAnimals: {
     id: 'share-for-animals',
     title: 'Von allem ein Teil',
-    text: 'Zum Fest bekamen die Tiere im Stall mehr Futter als sonst. Dazu gab es für sie von allem etwas, was bei den Menschen auf dem Tisch stand.',
+    text: 'Im Erzgebirge bekamen die Tiere im Stall in dieser Zeit mehr Futter als sonst. Dazu gab es für sie von allem etwas, was bei den Menschen auf dem Tisch stand.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.john],
@@ -69,7 +69,7 @@ export const NATURE_LORE = {
   hearthRenewal: {
     id: 'hearth-renewal',
     title: 'Das Holz im Herd',
-    text: 'Den großen Holzklotz, der zum Fest ins Feuer kam, haben Gelehrte verschieden gelesen. Die einen sahen in ihm die wiederkehrende Sonne, die anderen die jährliche Erneuerung des häuslichen Herdes.',
+    text: 'Den Holzklotz, der zu Weihnachten ins Feuer kam, haben Gelehrte verschieden gelesen. Die einen sahen in ihm die wiederkehrende Sonne, die anderen die jährliche Erneuerung des häuslichen Herdes.',
     origin: 'symbol',
     region: 'Gelehrte Deutung',
     sources: [SOURCES.miles],

@@ -61,7 +61,7 @@ export const ORACLE_LORE = {
   nutshellBoats: {
     id: 'nutshell-boats',
     title: 'Lichter in Nussschalen',
-    text: 'An manchen Winterabenden setzte man Nussschalen mit kleinen Kerzen aufs Wasser und sah ihnen zu. Trieben zwei zueinander, so las man darin ein Paar.',
+    text: 'Am Heiligen Abend, aber auch an anderen Tagen, setzte man Nussschalen mit kleinen Kerzen aufs Wasser und sah ihnen zu. Trieben zwei zueinander, so las man darin ein Paar.',
     origin: 'custom',
     region: 'Deutschland',
     sources: [SOURCES.miles],

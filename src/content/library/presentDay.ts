@@ -37,7 +37,7 @@ export const PRESENT_DAY_LORE = {
   visionBoards: {
     id: 'vision-boards',
     title: 'Vision Boards',
-    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Wünsche erfüllen sie nicht. Es gibt sogar Hinweise, dass weniger handelt, wer sich den Erfolg nur ausmalt. Nimm deine Collage als Merkzettel.',
+    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Eine Wirkung versprechen wir nicht. Es gibt sogar Hinweise, dass weniger handelt, wer sich den Erfolg nur ausmalt. Nimm deine Collage als Merkzettel.',
     origin: 'modern',
     region: 'International',
     sources: [SOURCES.apartmentTherapy, SOURCES.wikipediaDreamBoard],
@@ -53,7 +53,7 @@ export const PRESENT_DAY_LORE = {
   perchtenShows: {
     id: 'perchten-shows',
     title: 'Perchten von heute',
-    text: 'Viele Perchten treten heute mit Gruselmasken aus Latex auf. Ein Arbeitskreis für Heimatgeschichte beschreibt diese Auftritte als inszeniert und oft touristisch, anders als den älteren Brauch.',
+    text: 'Bei heutigen Perchtenschauen sieht man Gruselmasken aus Latex. Ein Arbeitskreis für Heimatgeschichte beschreibt diese Auftritte als inszeniert und oft touristisch, anders als den älteren Brauch.',
     origin: 'modern',
     region: 'Aus Bayern berichtet',
     sources: [SOURCES.mitterfels],

@@ -10,11 +10,28 @@ const WIDGET_DESCRIPTION = 'Die aktuelle Nacht, die nächste Öffnung und der Mo
 
 /** Requested by the project template or by a library, for features that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   'com.google.android.gms.permission.AD_ID',
+  // Launcher badges, from a Maven dependency of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** The required-reason APIs that React Native and the libraries call, with Apple's reason codes. */
@@ -32,6 +49,7 @@ function createWidgetPlugins(rootDirectory: string): NonNullable<ExpoConfig['plu
     displayName: APP_NAME,
     description: WIDGET_DESCRIPTION,
     ios: {
+      contentMarginsDisabled: true,
       supportedFamilies: [
         'systemSmall',
         'systemMedium',
@@ -92,7 +110,12 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: false,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: 'de', CFBundleLocalizations: ['de'] },
+      infoPlist: {
+        // The default is the Xcode product name, which drops the umlaut.
+        CFBundleName: APP_NAME,
+        CFBundleDevelopmentRegion: 'de',
+        CFBundleLocalizations: ['de'],
+      },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyTrackingDomains: [],
@@ -130,8 +153,9 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
         'expo-image-picker',
         {
           photosPermission:
-            'Damit du Fotos zu deinem Journal und deinem Visionboard hinzufügen kannst. Sie bleiben auf deinem Gerät.',
-          cameraPermission: false,
+            'Damit du Fotos zu deinem Journal und deinem Vision Board hinzufügen kannst. Sie bleiben auf deinem Gerät.',
+          cameraPermission:
+            'Damit du ein Foto für dein Journal oder dein Vision Board aufnehmen kannst. Es bleibt auf deinem Gerät.',
           microphonePermission: false,
         },
       ],

@@ -14,9 +14,8 @@ const widgetSnapshotSchema = v.object({
   /** At most five characters, such as "3/12". */
   badge: v.string(),
   openNightCount: v.number(),
-  /** From 0 (new) over 4 (full) to 7. */
-  moonPhase: v.number(),
-  moonLabel: v.string(),
+  /** `phase` runs from 0 (new) over 4 (full) to 7. Absent in entries that last for weeks. */
+  moon: v.optional(v.object({ phase: v.picklist([0, 1, 2, 3, 4, 5, 6, 7]), label: v.string() })),
   /** The deep link path that a tap opens. */
   path: v.string(),
 });

@@ -1,0 +1,91 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Services } from '../services/services';
+import { CYCLE_FAMILY, SETTINGS_PARTITION } from '../storage/partitions';
+import { createRepository } from '../storage/repository';
+import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
+import type { Cycle } from '../types/cycle';
+import type { Settings } from '../types/settings';
+import { type BoardState, createBoardStore } from './boardStore';
+import { type CardNoteState, createCardNoteStore } from './cardNoteStore';
+import { createCycleActions, type CycleActions } from './cycleActions';
+import { createCycleStore, type CycleStoreState } from './cycleStore';
+import { createJournalStore, type JournalState } from './journalStore';
+import { createPendingEdits, type PendingEdits } from './pendingEdits';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStorageStatusStore, type StorageStatusState } from './storageStatusStore';
+import type { StoreContext } from './storeContext';
+import { createTimeStore, type TimeState } from './timeStore';
+
+export interface Stores extends Pick<StoreContext, 'removePhotosAfterSave'> {
+  time: StoreApi<TimeState>;
+  storageStatus: StoreApi<StorageStatusState>;
+  settings: StoreApi<SettingsState>;
+  cycles: StoreApi<CycleStoreState>;
+  journal: StoreApi<JournalState>;
+  cardNotes: StoreApi<CardNoteState>;
+  board: StoreApi<BoardState>;
+  pendingEdits: PendingEdits;
+  writeQueue: WriteQueue;
+  getCycleActions(year: number): CycleActions;
+  /** Loads the settings and the newest cycle in two round trips. All else loads on demand. */
+  hydrate(): Promise<void>;
+}
+
+export type StoreServices = Pick<Services, 'clock' | 'random' | 'storage'> & {
+  photos: Pick<Services['photos'], 'remove'>;
+};
+
+export function createStores({ clock, random, storage, photos }: StoreServices): Stores {
+  const storageStatus = createStorageStatusStore();
+  const writeQueue = createWriteQueue((saveState) => storageStatus.setState({ saveState }));
+  const repository = createRepository({
+    storage,
+    queue: writeQueue,
+    onUnreadable: (value) =>
+      storageStatus.setState((state) => ({ unreadableValues: [...state.unreadableValues, value] })),
+    onConflicts: (entries) => journal.getState().saveRecords(entries),
+  });
+
+  function removePhotosAfterSave(droppedPhotos: readonly { id: string }[]): void {
+    if (droppedPhotos.length === 0) return;
+    writeQueue
+      .waitUntilSaved()
+      .then(() => photos.remove(droppedPhotos.map(({ id }) => id)))
+      // A file that cannot be deleted only takes up space: no record refers to it any more.
+      .catch(() => undefined);
+  }
+
+  const context: StoreContext = { clock, random, repository, removePhotosAfterSave };
+  const settings = createSettingsStore(context);
+  const cycles = createCycleStore(context);
+  const journal = createJournalStore(context);
+  const cardNotes = createCardNoteStore(context);
+
+  async function hydrate(): Promise<void> {
+    await repository.open();
+    journal.getState().hydrate();
+    cardNotes.getState().hydrate();
+    const newestYears = repository.listSuffixes(CYCLE_FAMILY.prefix).slice(0, 1);
+    const [storedSettings, newestCycle] = await repository.load<[Settings, ...Cycle[]]>([
+      SETTINGS_PARTITION,
+      ...newestYears.map(CYCLE_FAMILY.getPartition),
+    ]);
+    if (storedSettings) settings.setState({ settings: storedSettings });
+    cycles.getState().hydrate(newestCycle ?? null);
+  }
+
+  return {
+    time: createTimeStore(clock),
+    storageStatus,
+    settings,
+    cycles,
+    journal,
+    cardNotes,
+    board: createBoardStore(context),
+    pendingEdits: createPendingEdits(),
+    writeQueue,
+    removePhotosAfterSave,
+    getCycleActions: (year) => createCycleActions(context, { cycles, settings }, year),
+    hydrate,
+  };
+}

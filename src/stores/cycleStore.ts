@@ -1,0 +1,82 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createCycle, reconcileArchiveState } from '../domain/cycleLifecycle';
+import { canStartNextCycle, getSeasonYear } from '../domain/season';
+import { CYCLE_FAMILY } from '../storage/partitions';
+import type { Cycle, CycleChoices } from '../types/cycle';
+import type { StoreContext } from './storeContext';
+
+export interface CycleStoreState {
+  /** Newest first. Until `isArchiveLoaded`, the older ones are missing. */
+  cycles: readonly Cycle[];
+  isArchiveLoaded: boolean;
+  /** Takes the newest cycle, which start-up reads together with the settings. */
+  hydrate(newestCycle: Cycle | null): void;
+  loadArchive(): Promise<void>;
+  /** Starts the cycle of the season and archives its predecessor, if the rules allow it. */
+  startCycle(choices: CycleChoices): void;
+  /** Stores each cycle in place of the one of its year, which must be loaded. */
+  saveCycles(cycles: readonly Cycle[]): void;
+  removeCycle(year: number): Promise<void>;
+}
+
+/** Only the newest cycle can be current. */
+export function selectCurrentCycle({ cycles }: CycleStoreState): Cycle | null {
+  const [newest] = cycles;
+  return newest?.archivedAt === null ? newest : null;
+}
+
+export function createCycleStore({ clock, repository }: StoreContext): StoreApi<CycleStoreState> {
+  let archiveLoad: Promise<void> | undefined;
+  const listStoredYears = (): string[] => repository.listSuffixes(CYCLE_FAMILY.prefix);
+
+  return createStore<CycleStoreState>((set, get) => {
+    /** Publishes `cycles`, and writes those in `changedCycles` or with a changed archive state. */
+    function commit(cycles: readonly Cycle[], changedCycles: readonly Cycle[] = []): void {
+      const newestYear = Math.max(...cycles.map(({ year }) => year));
+      const reconciledCycles = [...cycles]
+        .sort((first, second) => second.year - first.year)
+        .map((cycle) => {
+          const reconciled = reconcileArchiveState(cycle, newestYear, clock.now());
+          if (reconciled !== cycle || changedCycles.includes(cycle)) {
+            repository.save(CYCLE_FAMILY.getPartition(String(cycle.year)), reconciled);
+          }
+          return reconciled;
+        });
+      set({ cycles: reconciledCycles });
+    }
+
+    async function readArchive(): Promise<void> {
+      const olderYears = listStoredYears().slice(1);
+      const values = await repository.load<Cycle[]>(olderYears.map(CYCLE_FAMILY.getPartition));
+      commit([...get().cycles, ...values.filter((cycle) => cycle !== null)]);
+      set({ isArchiveLoaded: true });
+    }
+
+    return {
+      cycles: [],
+      isArchiveLoaded: false,
+      hydrate(newestCycle) {
+        commit(newestCycle ? [newestCycle] : []);
+        set({ isArchiveLoaded: listStoredYears().length <= 1 });
+      },
+      loadArchive: () => (archiveLoad ??= readArchive()),
+      startCycle(choices) {
+        const now = clock.now();
+        const current = selectCurrentCycle(get());
+        if (current && !canStartNextCycle(current.year, now)) return;
+        if (get().cycles.some(({ year }) => year === getSeasonYear(now))) return;
+        get().saveCycles([createCycle(choices, now, get().cycles[0])]);
+      },
+      saveCycles(changedCycles) {
+        const changedYears = changedCycles.map(({ year }) => year);
+        const otherCycles = get().cycles.filter(({ year }) => !changedYears.includes(year));
+        commit([...otherCycles, ...changedCycles], changedCycles);
+      },
+      async removeCycle(year) {
+        await get().loadArchive();
+        repository.remove(CYCLE_FAMILY.getPartition(String(year)));
+        commit(get().cycles.filter((cycle) => cycle.year !== year));
+      },
+    };
+  });
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ILLUSTRATIONS } from '../../content/images';
+import { sizes } from '../../theme';
+import { EmptyState } from '../common';
+
+interface ErrorViewProps {
+  title: string;
+  text: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** Fills the screen when the navigator cannot be shown. */
+export function ErrorView(props: ErrorViewProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState illustration={ILLUSTRATIONS.error} {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: sizes.screenMargin },
+});

@@ -1,0 +1,95 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
+import { type ColorScheme, getColors, sizes, spacing } from '../../theme';
+import { ScrollContent } from './ScrollContent';
+
+export interface HeroContentProps {
+  /** A scene from `content/images`. */
+  image: number;
+  /** The scheme of the text on the image: `dark` for a night scene. */
+  imageScheme?: ColorScheme;
+  /** Shown on the image's sky, below the header. */
+  hero: ReactNode;
+  footerHeight?: number;
+  children: ReactNode;
+}
+
+/** The share of a scene's width that stays free of text, so that its motif shows. */
+const MOTIF_HEIGHT_RATIO = 0.48;
+const CARD_OVERLAP = 28;
+const HEADER_FADE_DISTANCE = 32;
+
+/** A scrolling column whose first card overlaps a scene. It leaves room for a header on top. */
+export function HeroContent({
+  image,
+  imageScheme = 'dark',
+  hero,
+  footerHeight,
+  children,
+}: HeroContentProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { width } = useWindowDimensions();
+  const headerBottom = useSafeAreaInsets().top + sizes.headerHeight;
+  const scrollOffset = useSharedValue(0);
+  const headerStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(Math.max(scrollOffset.get() / HEADER_FADE_DISTANCE, 0), 1),
+  }));
+  const imageBackground = getColors(imageScheme).background;
+
+  return (
+    <View style={styles.fill}>
+      <ScrollContent
+        footerHeight={footerHeight}
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+        contentContainerStyle={styles.content}
+      >
+        <View
+          style={[
+            styles.scene,
+            {
+              paddingTop: headerBottom,
+              paddingBottom: width * MOTIF_HEIGHT_RATIO,
+              backgroundColor: imageBackground,
+            },
+          ]}
+        >
+          <Image source={image} contentPosition="bottom" style={StyleSheet.absoluteFill} alt="" />
+          {scheme === imageScheme && (
+            <LinearGradient
+              colors={[`${colors.background}00`, colors.background]}
+              style={styles.fade}
+            />
+          )}
+          <ThemeProvider scheme={imageScheme}>{hero}</ThemeProvider>
+        </View>
+        {children}
+      </ScrollContent>
+      <Animated.View
+        style={[
+          styles.headerBackground,
+          { height: headerBottom, backgroundColor: imageBackground },
+          headerStyle,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingTop: 0 },
+  scene: {
+    marginHorizontal: -sizes.screenMargin,
+    marginBottom: -(CARD_OVERLAP + spacing.md),
+    paddingHorizontal: sizes.screenMargin,
+  },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.xxl },
+  headerBackground: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

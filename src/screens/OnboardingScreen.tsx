@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { AppText, Button, Card, HeroScreen, HeroTitle, IconButton } from '../components/common';
+import { NightOneMonthChoice } from '../components/cycle/NightOneMonthChoice';
+import { StartDayChoice } from '../components/cycle/StartDayChoice';
+import { StanceCard } from '../components/onboarding/StanceCard';
+import { StepDots } from '../components/onboarding/StepDots';
+import { SCENES } from '../content/images';
+import { useStores } from '../contexts/AppContext';
+import { getItem } from '../domain/arrays';
+import { formatSeason } from '../domain/format';
+import { getDefaultStartDay, getSeasonYear } from '../domain/season';
+import { useBackButton } from '../hooks/useBackButton';
+import { useNow } from '../hooks/useNow';
+import type { Cycle } from '../types/cycle';
+
+const STEP_TITLES = ['Zwölfnacht', 'Dein erster Abend', 'Dein erster Monat'];
+
+export function OnboardingScreen(): ReactElement {
+  const { cycles } = useStores();
+  const now = useNow();
+  // Someone who has deleted the current cycle knows the stance already.
+  const [step, setStep] = useState(() => (cycles.getState().cycles.length > 0 ? 2 : 1));
+  const [startDay, setStartDay] = useState(() => getDefaultStartDay(now));
+  const [nightOneMonth, setNightOneMonth] = useState<Cycle['nightOneMonth']>('jan');
+  const year = getSeasonYear(now);
+  const isLastStep = step === STEP_TITLES.length;
+
+  const handleBack = (): void => setStep(step - 1);
+  useBackButton(step > 1, handleBack);
+
+  const handleContinue = (): void => {
+    if (isLastStep) cycles.getState().startCycle({ startDay, nightOneMonth });
+    else setStep(step + 1);
+  };
+
+  return (
+    <HeroScreen
+      key={step}
+      title=""
+      left={
+        step > 1 ? <IconButton icon="chevron-back" label="Zurück" onPress={handleBack} /> : null
+      }
+      image={SCENES.onboarding}
+      hero={
+        <HeroTitle
+          overline={
+            step === 1 ? 'Zwölf Nächte, dreizehn Wünsche' : `Rauhnächte ${formatSeason(year)}`
+          }
+          title={getItem(STEP_TITLES, step - 1)}
+        />
+      }
+      footer={
+        <>
+          <StepDots step={step} stepCount={STEP_TITLES.length} />
+          <Button label={isLastStep ? 'Beginnen' : 'Weiter'} onPress={handleContinue} />
+        </>
+      }
+    >
+      {step === 1 && <StanceCard />}
+      {step === 2 && (
+        <Card>
+          <AppText>An welchem Abend beginnen deine zwölf Nächte?</AppText>
+          <StartDayChoice year={year} value={startDay} onChange={setStartDay} />
+        </Card>
+      )}
+      {step === 3 && (
+        <Card>
+          <AppText>
+            Jede Nacht steht für einen Monat des neuen Jahres. Für welchen steht die erste?
+          </AppText>
+          <NightOneMonthChoice value={nightOneMonth} onChange={setNightOneMonth} />
+          <AppText variant="caption" color="textSecondary">
+            Du kannst das jederzeit in den Einstellungen ändern.
+          </AppText>
+        </Card>
+      )}
+    </HeroScreen>
+  );
+}

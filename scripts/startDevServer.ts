@@ -1,0 +1,3 @@
+import { runExpo } from './support/runExpo';
+
+runExpo(['start', 'dev', ...process.argv.slice(2)]);

@@ -63,7 +63,7 @@ function createWidgetPlugins(rootDirectory: string): NonNullable<ExpoConfig['plu
     name: WIDGET_NAME,
     label: APP_NAME,
     description: WIDGET_DESCRIPTION,
-    minWidth: '110dp',
+    minWidth: '130dp',
     minHeight: '110dp',
     targetCellWidth: 3,
     targetCellHeight: 2,

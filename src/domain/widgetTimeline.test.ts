@@ -31,7 +31,7 @@ describe('during the nights, without another launch', () => {
     expect(getSnapshotAt('2026-12-27T18:01', createSealedCycle())).toMatchObject({
       overline: 'Vierte Nacht',
       title: 'Ostermond',
-      detail: 'Nacht 5 morgen ab 18:00',
+      detail: 'Nacht 5 morgen ab\u00A018:00',
       openNightCount: 4,
       path: '/nights/4',
     });
@@ -40,7 +40,7 @@ describe('during the nights, without another launch', () => {
   it('keeps the night until the next opening, which is then today', () => {
     expect(getSnapshotAt('2026-12-27T17:59', createSealedCycle())).toMatchObject({
       overline: 'Dritte Nacht',
-      detail: 'Nacht 4 heute ab 18:00',
+      detail: 'Nacht 4 heute ab\u00A018:00',
     });
   });
 

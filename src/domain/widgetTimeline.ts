@@ -24,7 +24,8 @@ const MOON_DAY_COUNT = 45;
 const OCTOBER = 9;
 const DECEMBER = 11;
 
-const FROM_OPENING_HOUR = `ab ${OPENING_HOUR}:00`;
+/** A no-break space keeps the time from standing alone on a line. */
+const FROM_OPENING_HOUR = `ab\u00A0${OPENING_HOUR}:00`;
 
 /** From midnight at `start` up to, but not including, midnight at `end`. */
 interface DayRange {
@@ -66,7 +67,7 @@ function getPreparationSnapshot(cycle: Cycle, time: Date): WidgetSnapshot {
     return {
       overline: `Nächte ${formatSeason(cycle.year)}`,
       title: formatDay(openingDate),
-      detail: `Die erste Nacht öffnet sich um ${OPENING_HOUR}:00`,
+      detail: `Erste Nacht ${FROM_OPENING_HOUR}`,
       summary: `Rauhnächte ab ${formatShortDay(openingDate)}`,
       badge: 'Dez.',
       openNightCount: 0,
@@ -101,7 +102,7 @@ function getNightSnapshot(cycle: Cycle, night: number, time: Date): WidgetSnapsh
 
 function getClosingDetail({ wishes }: Cycle): string {
   return wishes.status === 'sealed'
-    ? 'Der 13. Wunsch öffnet sich am 7. Januar'
+    ? 'Dein 13. Wunsch wartet bis 7. Januar'
     : 'Alle zwölf Nächte sind geöffnet';
 }
 
@@ -132,7 +133,7 @@ function getReflectionSnapshot(cycle: Cycle, time: Date): WidgetSnapshot {
   return {
     overline: `Nächte ${formatSeason(cycle.year + 1)}`,
     title: 'Im Dezember',
-    detail: 'Ab 1. Oktober kannst du sie vorbereiten',
+    detail: 'Vorbereitung ab 1.\u00A0Oktober',
     summary: 'Rauhnächte im Dezember',
     badge: 'Dez.',
     openNightCount: 0,

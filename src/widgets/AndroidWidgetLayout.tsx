@@ -14,7 +14,9 @@ import { createMoonSvg, createSceneSvg, type SceneSize } from './androidScene';
 import { getSnapshotLabel, getSnapshotUrl } from './snapshot';
 
 /** In dp. From this size on, the texts are larger and the moon has its label. */
-const LARGE_SIZE = { width: 240, height: 150 };
+const LARGE_SIZE = { width: 240, height: 165 };
+/** In dp. Below this height the overline would run into the moon. */
+const MIN_OVERLINE_HEIGHT = 145;
 const PADDING = 14;
 const FULL_SIZE = { width: 'match_parent', height: 'match_parent' } as const;
 
@@ -70,9 +72,9 @@ interface AndroidWidgetLayoutProps {
 export function AndroidWidgetLayout({ snapshot, size }: AndroidWidgetLayoutProps): ReactElement {
   const { moon } = snapshot;
   const isLarge = size.width >= LARGE_SIZE.width && size.height >= LARGE_SIZE.height;
-  const moonSize = isLarge ? 76 : 46;
-  // Lora needs about 0.6 em per character; the library's own fitting needs a fixed text box.
-  const fittingTitleSize = (size.width - 2 * PADDING) / (snapshot.title.length * 0.6);
+  const moonSize = isLarge ? 76 : 42;
+  // Lora needs up to 0.68 em per character; the library's own fitting needs a fixed text box.
+  const fittingTitleSize = (size.width - 2 * PADDING) / (snapshot.title.length * 0.68);
 
   return (
     <OverlapWidget
@@ -94,12 +96,14 @@ export function AndroidWidgetLayout({ snapshot, size }: AndroidWidgetLayoutProps
         </FlexWidget>
       )}
       <FlexWidget style={{ ...FULL_SIZE, justifyContent: 'flex-end', padding: PADDING }}>
-        <WidgetText
-          text={snapshot.overline.toUpperCase()}
-          fontSize={isLarge ? 11 : 10}
-          letterSpacing={0.8}
-          color={colors.accent}
-        />
+        {size.height >= MIN_OVERLINE_HEIGHT && (
+          <WidgetText
+            text={snapshot.overline.toUpperCase()}
+            fontSize={isLarge ? 11 : 10}
+            letterSpacing={0.8}
+            color={colors.accent}
+          />
+        )}
         <WidgetText
           text={snapshot.title}
           fontSize={Math.min(isLarge ? 28 : 22, fittingTitleSize)}

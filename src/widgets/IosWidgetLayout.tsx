@@ -82,6 +82,19 @@ export function IosWidgetLayout(
     </Text>
   );
 
+  const renderTitle = (size: number): ReactElement => (
+    <Text
+      modifiers={[
+        font({ size, design: 'serif' }),
+        foregroundStyle(colors.text),
+        lineLimit(1),
+        minimumScaleFactor(0.7),
+      ]}
+    >
+      {snapshot.title}
+    </Text>
+  );
+
   /** A dark disc, its lit half, and an ellipse that widens or narrows that half. */
   const renderMoon = (phase: number, size: number): ReactElement => {
     const terminator = Math.cos((phase * Math.PI) / 4);
@@ -134,14 +147,15 @@ export function IosWidgetLayout(
 
   if (widgetFamily === 'accessoryRectangular') {
     return (
-      <HStack spacing={8} modifiers={rootModifiers}>
-        {drawnMoon && renderMoon(drawnMoon.phase, 26)}
-        <VStack alignment="leading" spacing={1}>
-          {renderText(snapshot.summary, 15, colors.text)}
-          {renderText(snapshot.detail, 13, colors.textSecondary, 2)}
-        </VStack>
-        <Spacer minLength={0} />
-      </HStack>
+      <VStack alignment="leading" spacing={1} modifiers={rootModifiers}>
+        <HStack spacing={5}>
+          {drawnMoon && renderMoon(drawnMoon.phase, 14)}
+          {renderText(snapshot.overline, 13, colors.text)}
+          <Spacer minLength={0} />
+        </HStack>
+        {renderTitle(19)}
+        {renderText(snapshot.detail, 12, colors.textSecondary)}
+      </VStack>
     );
   }
 
@@ -183,7 +197,7 @@ export function IosWidgetLayout(
           {renderStar(-32, -121, 1.5)}
           {renderStar(-12, -141, 1.5)}
           {renderStar(14, -126, 2)}
-          {renderStar(68, -88, 1.5)}
+          {renderStar(-4, -108, 1.5)}
           {renderRidge(colors.farRidge, 45, 28)}
           {renderRidge(colors.nearRidge, -45, 38)}
           {renderRidge(colors.forest, 30, 58)}
@@ -208,16 +222,7 @@ export function IosWidgetLayout(
         >
           {snapshot.overline.toUpperCase()}
         </Text>
-        <Text
-          modifiers={[
-            font({ size: isMedium ? 30 : 23, design: 'serif' }),
-            foregroundStyle(colors.text),
-            lineLimit(1),
-            minimumScaleFactor(0.7),
-          ]}
-        >
-          {snapshot.title}
-        </Text>
+        {renderTitle(isMedium ? 30 : 23)}
         {renderText(snapshot.detail, isMedium ? 13 : 12, colors.textSecondary, 2)}
         <HStack spacing={3} modifiers={[padding({ top: 8 })]}>
           {nightNumbers.map((night) => {

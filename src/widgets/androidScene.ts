@@ -16,7 +16,7 @@ const STARS = [
   [0.37, 0.08, 0.7],
   [0.5, 0.17, 1],
   [0.62, 0.07, 0.6],
-  [0.95, 0.52, 0.7],
+  [0.44, 0.29, 0.7],
 ] as const;
 
 function createSvg({ width, height }: SceneSize, content: string): string {

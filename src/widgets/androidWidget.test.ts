@@ -39,7 +39,7 @@ beforeEach(async () => {
 });
 
 it('draws the current entry at once', () => {
-  expect(getDrawnTree()).toContain('Nacht 1 heute ab 18:00');
+  expect(getDrawnTree()).toContain('Nacht 1 heute ab\u00A018:00');
 });
 
 it('advances to night 4 in the headless task', async () => {

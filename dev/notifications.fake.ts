@@ -5,7 +5,6 @@ export interface FakeNotifications extends Notifications {
   /** What `getPermission` and `requestPermission` return. */
   permission: NotificationPermission;
   permissionRequestCount: number;
-  openSystemSettingsCount: number;
   scheduled: Reminder[];
   /** Without a subscriber, the tap waits for the first one, as on a cold start. */
   simulateTap(path: string): void;
@@ -18,7 +17,6 @@ export function createFakeNotifications(): FakeNotifications {
   const notifications: FakeNotifications = {
     permission: 'granted',
     permissionRequestCount: 0,
-    openSystemSettingsCount: 0,
     scheduled: [],
 
     getPermission: async () => notifications.permission,
@@ -26,10 +24,6 @@ export function createFakeNotifications(): FakeNotifications {
     async requestPermission() {
       notifications.permissionRequestCount += 1;
       return notifications.permission;
-    },
-
-    async openSystemSettings() {
-      notifications.openSystemSettingsCount += 1;
     },
 
     getScheduledReminders: async () => [...notifications.scheduled],

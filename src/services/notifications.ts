@@ -1,7 +1,5 @@
-import Constants from 'expo-constants';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as ExpoNotifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import type { Reminder } from '../types/reminder';
 
@@ -12,8 +10,6 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<NotificationPermission>;
-  /** Opens the system page on which the user can allow notifications. */
-  openSystemSettings(): Promise<void>;
   getScheduledReminders(): Promise<Reminder[]>;
   /** `reminder.date` must lie in the future. */
   scheduleReminder(reminder: Reminder): Promise<void>;
@@ -64,13 +60,6 @@ async function requestPermission(): Promise<NotificationPermission> {
   await createChannel();
   await ExpoNotifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   return getPermission();
-}
-
-async function openSystemSettings(): Promise<void> {
-  if (Platform.OS !== 'android') return Linking.openSettings();
-  await startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
-    extra: { 'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package },
-  });
 }
 
 async function scheduleReminder({ id, date, title, body, path }: Reminder): Promise<void> {
@@ -130,7 +119,6 @@ export function createDeviceNotifications(): Notifications {
   return {
     getPermission,
     requestPermission,
-    openSystemSettings,
     getScheduledReminders,
     scheduleReminder,
     cancelReminder: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { formatSeason } from '../../domain/format';
+import { canStartNextCycle, getSeasonYear } from '../../domain/season';
+import { useCurrentCycle } from '../../hooks/useCycles';
+import { useNow } from '../../hooks/useNow';
+import { AppText, Button, Card, CardCaption } from '../common';
+
+/** Offers the next cycle from 1 October. */
+export function NextCycleCard(): ReactElement | null {
+  const navigation = useNavigation();
+  const { year } = useCurrentCycle();
+  const now = useNow();
+  if (!canStartNextCycle(year, now)) return null;
+  return (
+    <Card>
+      <CardCaption icon="snow-outline" label="Ein neuer Winter" />
+      <AppText variant="quote" centered>
+        {`Rauhnächte ${formatSeason(getSeasonYear(now))}`}
+      </AppText>
+      <AppText variant="label" color="textSecondary" centered>
+        Beginne, wann du magst. Was du bisher geschrieben hast, bleibt im Archiv.
+      </AppText>
+      <Button
+        label="Neue Rauhnächte vorbereiten"
+        onPress={() => navigation.navigate('NextCycle')}
+      />
+    </Card>
+  );
+}

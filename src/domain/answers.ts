@@ -1,0 +1,38 @@
+import { getChapter } from '../content/chapters';
+import type { Question } from '../types/content';
+import type { Cycle } from '../types/cycle';
+import { getAnswer } from './nightEntries';
+import { NIGHT_NUMBERS } from './season';
+import { isBlank } from './text';
+
+export interface AnsweredQuestion {
+  question: Question;
+  answer: string;
+}
+
+export interface EarlierAnswer {
+  year: number;
+  answer: string;
+}
+
+/** The questions of `night` with a non-blank answer, in the chapter's order. */
+export function listAnsweredQuestions(cycle: Cycle, night: number): AnsweredQuestion[] {
+  return getChapter(night)
+    .questions.map((question) => ({ question, answer: getAnswer(cycle, night, question.id) }))
+    .filter(({ answer }) => !isBlank(answer));
+}
+
+export function countAnswers(cycle: Cycle): number {
+  return NIGHT_NUMBERS.flatMap((night) => listAnsweredQuestions(cycle, night)).length;
+}
+
+/** The non-blank answers to one question from the cycles before `year`, in the order of `cycles`. */
+export function listEarlierAnswers(
+  cycles: readonly Cycle[],
+  { year, night, questionId }: { year: number; night: number; questionId: string },
+): EarlierAnswer[] {
+  return cycles
+    .filter((cycle) => cycle.year < year)
+    .map((cycle) => ({ year: cycle.year, answer: getAnswer(cycle, night, questionId) }))
+    .filter(({ answer }) => !isBlank(answer));
+}

@@ -25,6 +25,17 @@ export function getPolarPoint([x, y]: Point, radius: number, degrees: number): P
   return [x + Math.sin(radians) * radius, y - Math.cos(radians) * radius];
 }
 
+/** The point at `ratio` along a quadratic Bézier curve. */
+export function getCurvePoint(start: Point, control: Point, end: Point, ratio: number): Point {
+  const getCoordinate = (axis: 0 | 1): number =>
+    interpolate(
+      interpolate(start[axis], control[axis], ratio),
+      interpolate(control[axis], end[axis], ratio),
+      ratio,
+    );
+  return [getCoordinate(0), getCoordinate(1)];
+}
+
 export function getRandomPoint(random: Random, [x, y, width, height]: Box): Point {
   return [random(x, x + width), random(y, y + height)];
 }

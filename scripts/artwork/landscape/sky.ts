@@ -2,7 +2,9 @@ import { mixColors } from '../core/color';
 import {
   CANVAS_BOTTOM,
   CANVAS_WIDTH,
+  createProfile,
   createSequence,
+  roughenProfile,
   getRandomPoint,
   type Box,
   type Point,
@@ -60,25 +62,18 @@ export function drawStars(random: Random, box: Box = [0, 0, CANVAS_WIDTH, 840]):
   });
 }
 
-export function drawMilkyWay(random: Random, palette: Palette, rotation: number): Markup {
+function drawMilkyWay(random: Random, palette: Palette, rotation: number): Markup {
   const getOffset = (spread: number): number => random(-spread, spread) + random(-spread, spread);
-  const clouds = createSequence(46, () =>
+  const hazeColor = mixColors(palette.sky, '#b0c0f0', 0.6);
+  const clouds = createSequence(48, (index) =>
     drawGlow(
-      [random(-720, 720), getOffset(55)],
-      [random(70, 190), random(35, 90)],
-      palette.horizon,
-      0.04,
+      [index * 34 - 800, getOffset(80)],
+      [random(110, 260), random(60, 150)],
+      hazeColor,
+      0.036,
     ),
   );
-  const dust = createSequence(16, () =>
-    drawGlow(
-      [random(-700, 700), getOffset(16)],
-      [random(60, 150), random(12, 30)],
-      palette.zenith,
-      0.22,
-    ),
-  );
-  const stars = createSequence(900, () =>
+  const stars = createSequence(1100, () =>
     fillCircle(
       [random(-720, 720), getOffset(95)],
       random(0.6, 1.2),
@@ -86,7 +81,7 @@ export function drawMilkyWay(random: Random, palette: Palette, rotation: number)
       random(0.12, 0.42),
     ),
   );
-  return placeMarkup({ x: 540, y: 330, rotation }, [clouds, dust, stars]);
+  return placeMarkup({ x: 540, y: 330, rotation }, [clouds, stars]);
 }
 
 /** Thin stratus streaks with tapered ends. */
@@ -109,5 +104,32 @@ export function drawSnowfall(random: Random, count: number): Markup {
     const center = getRandomPoint(random, [0, TEXT_AREA_BOTTOM + 15, CANVAS_WIDTH, 600]);
     const radius = 2 + random(0, 1) ** 4 * 6;
     return drawGlow(center, [radius, radius], '#ffffff', random(0.35, 0.9));
+  });
+}
+
+export function drawNightSky(
+  random: Random,
+  palette: Palette,
+  milkyWayRotation: number,
+  horizonY?: number,
+): Markup {
+  return [
+    drawSky(palette, horizonY),
+    drawMilkyWay(random, palette, milkyWayRotation),
+    drawStars(random),
+  ];
+}
+
+/** Curtains of northern light, dim enough to lie behind text. */
+export function drawAurora(random: Random, heights: readonly number[], color: string): Markup {
+  const profile = roughenProfile(random, createProfile(heights), 16);
+  const getLength = createProfile(createSequence(26, () => random(110, 290)));
+  return createSequence(150, (index) => {
+    const x = index * 7.3;
+    const length = getLength(x) * random(0.85, 1.15);
+    return [
+      drawGlow([x, profile(x) - length * 0.55], [random(9, 22), length], color, 0.07),
+      drawGlow([x, profile(x)], [30, 50], color, 0.028),
+    ];
   });
 }

@@ -5,9 +5,8 @@ import {
   createJaggedLine,
   createProfile,
   createSequence,
-  getRandomPoint,
+  getCurvePoint,
   roughenProfile,
-  type Box,
   type Point,
   type Profile,
   type Range,
@@ -21,6 +20,7 @@ import {
   fillBox,
   fillCircle,
   fillPath,
+  toEllipsePath,
   toPolygonPath,
   type Markup,
 } from '../core/svg';
@@ -96,11 +96,11 @@ export function drawPeak(
   const rightEdge = createJaggedLine(random, summit, [x + height * random(1.15, 1.5), baseY], 0.11);
   const spine = createJaggedLine(random, summit, [x + height * random(0, 0.3), baseY], 0.24);
   const outline = toPolygonPath([...leftEdge, [x, baseY + 200], ...[...rightEdge].reverse()]);
-  const shadowColor = mixColors(palette.ridge, palette.zenith, 0.3);
+  const shadowColor = mixColors(palette.ridge, palette.zenith, 0.42);
   // Snow only brightens below the text area.
   const litPaint = createVerticalGradient(
-    [735, 860],
-    mixColors(palette.sky, palette.ridge, 0.2),
+    [738, 810],
+    mixColors(palette.sky, palette.ridge, 0.5),
     mixColors(palette.ridge, palette.snow, brightness),
   );
   const drawSpurs = (
@@ -134,10 +134,7 @@ export function drawPeak(
     drawSpurs(rightEdge, 0.5, litPaint, 0.35),
     fillBox(
       [0, y, CANVAS_WIDTH, height + 200],
-      createFade(
-        [Math.max(760, y + height * 0.3), baseY],
-        mixColors(palette.ridge, palette.horizon, 0.7),
-      ),
+      createFade([y + height * 0.4, baseY], mixColors(palette.ridge, palette.horizon, 0.7)),
     ),
   ]);
 }
@@ -193,18 +190,22 @@ export function drawMist(random: Random, y: number, color: string, opacity: numb
   );
 }
 
-/** Horizontal glints on water, longer towards the viewer. */
-export function drawRipples(random: Random, box: Box, color: string, count: number): Markup {
-  return createSequence(count, () => {
-    const [x, y] = getRandomPoint(random, box);
-    const nearness = 0.4 + (y - box[1]) / box[3];
-    const radius = random(8, Math.min(70, box[2] * 0.35)) * nearness;
-    const path = `M${x - radius} ${y}q${radius} ${-3 * nearness} ${radius * 2} 0q${-radius} ${3 * nearness} ${-radius * 2} 0Z`;
-    return fillPath(path, color, random(0.2, 0.7));
-  });
+/** Blends the foreground into `color` between the two y coordinates. */
+export function drawGroundFade(color: string, range: Range = [1190, 1470]): Markup {
+  return fillBox([0, range[0], CANVAS_WIDTH, CANVAS_BOTTOM - range[0]], createFade(range, color));
 }
 
-/** Blends the foreground into `color` between the two y coordinates. */
-export function drawGroundFade(color: string, range: Range = [1170, 1460]): Markup {
-  return fillBox([0, range[0], CANVAS_WIDTH, CANVAS_BOTTOM - range[0]], createFade(range, color));
+/** A line of footprints along the quadratic curve from `start` (near) to `end` (far). */
+export function drawFootprints(start: Point, control: Point, end: Point, color: string): Markup {
+  return createSequence(16, (index) => {
+    const ratio = (index / 15) ** 0.8;
+    const [x, y] = getCurvePoint(start, control, end, ratio);
+    const size = 11 - ratio * 6;
+    const side = index % 2 === 0 ? 0.6 : -0.6;
+    return fillPath(
+      toEllipsePath([x + side * size, y + side * size * 0.7], size, size * 0.36),
+      color,
+      0.65,
+    );
+  });
 }

@@ -1,3 +1,4 @@
+import { mixColors } from '../core/color';
 import {
   createSequence,
   getPolarPoint,
@@ -7,7 +8,17 @@ import {
   type Range,
 } from '../core/geometry';
 import type { Random } from '../core/random';
-import { fillPath, strokePath, toPolygonPath, type Markup, type Paint } from '../core/svg';
+import {
+  createVerticalGradient,
+  drawGlow,
+  fillCircle,
+  fillPath,
+  strokePath,
+  toPolygonPath,
+  type Markup,
+  type Paint,
+} from '../core/svg';
+import type { Palette } from '../palettes';
 
 export interface Tree {
   x: number;
@@ -61,9 +72,9 @@ function drawFirBranch(
   reach: number,
   droop: number,
   color: string,
-  snowColor?: string,
+  snowPaint?: Paint,
 ): Markup {
-  const thickness = droop * 0.42 + 2;
+  const thickness = droop * 0.56 + 2;
   const getEdgePoint = (ratio: number, offset: number): Point => [
     x + reach * ratio,
     y + droop * Math.sin(ratio * 1.75) + offset,
@@ -73,45 +84,48 @@ function drawFirBranch(
   const needles = createSequence(needleCount, (index) => {
     const ratio = 1 - (index + 1) / needleCount;
     const length = index % 2 === 0 ? random(0.9, 1.5) : random(0.45, 0.7);
-    return getEdgePoint(ratio + (index % 2 === 0 ? 0.03 : 0), thickness * length * (1.25 - ratio));
+    return getEdgePoint(
+      ratio + (index % 2 === 0 ? 0.03 : 0),
+      thickness * length * (1.1 - ratio) ** 0.7,
+    );
   });
   const branch = fillPath(toPolygonPath([...upperEdge, ...needles]), color);
-  if (!snowColor) return branch;
+  if (!snowPaint) return branch;
   const [start, phase] = [random(0.08, 0.35), random(0, 6)];
   const createSnowEdge = (depth: number): Point[] =>
     createSequence(17, (index) => {
       const lumps = 1 + 0.3 * Math.sin(index * 1.1 + phase);
       const offset = depth * thickness * Math.sin((index / 16) * Math.PI) ** 0.7 * lumps;
-      return getEdgePoint(interpolate(start, 0.97, index / 16), offset);
+      return getEdgePoint(interpolate(start, 1, index / 16), offset);
     });
-  const snow = toPolygonPath([...createSnowEdge(-0.16), ...createSnowEdge(0.3).reverse()]);
-  return [branch, fillPath(snow, snowColor)];
+  const snow = toPolygonPath([...createSnowEdge(-0.12), ...createSnowEdge(0.24).reverse()]);
+  return [branch, fillPath(snow, snowPaint)];
 }
 
 export function drawFir(
   random: Random,
   { x, y, height }: Tree,
   color: string,
-  snowColor?: string,
+  snowPaint?: Paint,
 ): Markup {
-  const tierCount = Math.round(7 + height / 48);
+  const tierCount = Math.round(7 + height / 40);
   const spacing = height / tierCount;
   const top = y - height;
   const trunk = toPolygonPath([
     [x, top],
-    [x + height * 0.016, y],
-    [x - height * 0.016, y],
+    [x + height * 0.011, y],
+    [x - height * 0.011, y],
   ]);
   const core = toPolygonPath([
     [x, top + spacing * 0.4],
-    [x + height * 0.1, y - height * 0.1],
-    [x - height * 0.1, y - height * 0.1],
+    [x + height * 0.055, y - height * 0.1],
+    [x - height * 0.055, y - height * 0.1],
   ]);
   const tiers = createSequence(tierCount, (index) => {
     const ratio = 1 - index / tierCount;
-    const radius = height * (0.012 + 0.22 * ratio);
+    const radius = height * (0.008 + 0.26 * ratio);
     return [-1, 1, random(-0.65, -0.3), random(0.3, 0.65)].map((direction) => {
-      const origin: Point = [x, top + height * ratio * 0.8 + random(-0.25, 0.25) * spacing];
+      const origin: Point = [x, top + height * ratio * 0.89 + random(-0.25, 0.25) * spacing];
       const droop = spacing * (0.35 + ratio * 1.1) * (Math.abs(direction) < 1 ? 1.3 : 1);
       return drawFirBranch(
         random,
@@ -119,7 +133,7 @@ export function drawFir(
         direction * radius * random(0.8, 1.12),
         droop,
         color,
-        snowColor,
+        snowPaint,
       );
     });
   });
@@ -141,8 +155,17 @@ export function drawBranchingTree(
     depth: number,
   ): Markup => {
     const end = getPolarPoint(start, length, angle);
-    const control = getPolarPoint(start, length / 2, angle + random(-18, 18));
-    const limb = strokePath(`M${start}Q${control} ${end}`, color, Math.max(width, 0.9));
+    const middle = getPolarPoint(start, length / 2, angle + random(-16, 16));
+    const radii = [1, 0.72, 0.64].map((ratio) => Math.max(width * ratio, 0.8) / 2);
+    const getEdge = (side: number): Point[] =>
+      [start, middle, end].map((point, index) =>
+        getPolarPoint(point, radii[index] ?? 0, angle + side * 90),
+      );
+    const [left, right] = [getEdge(-1), getEdge(1).reverse()];
+    const limb = [
+      fillPath(`M${left[0]}Q${left[1]} ${left[2]}L${right[0]}Q${right[1]} ${right[2]}Z`, color),
+      depth > 2 ? fillCircle(end, width * 0.32, color) : '',
+    ];
     if (depth === 0) return [limb, drawTip(end)];
     const turns = [random(-42, -18), random(18, 42), ...(depth % 2 === 0 ? [random(-9, 9)] : [])];
     return [
@@ -152,13 +175,9 @@ export function drawBranchingTree(
       ),
     ];
   };
-  const flare = height * 0.05;
   return [
-    fillPath(
-      `M${x - flare} ${y + 4}q${flare * 0.7} ${-flare * 0.5} ${flare * 0.6} ${-flare * 3}h${flare * 0.8}q0 ${flare * 2.5} ${flare * 0.6} ${flare * 3}Z`,
-      color,
-    ),
-    drawLimb([x, y - flare * 0.4], random(-3, 3), height * 0.28, flare * 0.95, 6),
+    drawGlow([x, y], [height * 0.16, height * 0.025], color, 0.8),
+    drawLimb([x, y], random(-2, 2), height * 0.27, height * 0.066, 6),
   ];
 }
 
@@ -172,5 +191,39 @@ export function drawGrass(random: Random, { x, y, height }: Tree, color: string)
       `M${rootX} ${y}q0 ${-length * 0.6} ${lean} ${-length}Q${rootX + width} ${y - length * 0.6} ${rootX + width} ${y}Z`,
       color,
     );
+  });
+}
+
+type FirPlacement = readonly [x: number, y: number, height: number];
+
+/** Snow-laden foreground firs, in paint order. */
+export function drawFirs(
+  random: Random,
+  palette: Palette,
+  placements: readonly FirPlacement[],
+): Markup {
+  const snowPaint = createVerticalGradient(
+    [730, 1000],
+    mixColors(palette.silhouette, palette.sky, 0.85),
+    mixColors(palette.shade, palette.snow, 0.22),
+  );
+  return placements.map(([x, y, height]) => [
+    drawGlow([x, y + 4], [height * 0.4, height * 0.07], palette.silhouette, 0.6),
+    drawFir(random, { x, y, height }, palette.silhouette, snowPaint),
+  ]);
+}
+
+/** Reeds with bulrushes in both lower corners, rooted at `y`. */
+export function drawReedBanks(random: Random, y: number, color: string): Markup {
+  return createSequence(14, (index) => {
+    const inset = Math.floor(index / 2) * 32;
+    const x = index % 2 === 0 ? inset : 1080 - inset;
+    const height = random(270, 350) - inset * 0.9;
+    const [tipX, tipY] = [x + random(-22, 22), y - height];
+    return [
+      drawGrass(random, { x, y: y + 60, height }, color),
+      strokePath(`M${x} ${y + 60}Q${x} ${y - height / 2} ${tipX} ${tipY}v-46`, color, 2.2),
+      strokePath(`M${tipX} ${tipY}v-28`, color, 9),
+    ];
   });
 }

@@ -1,0 +1,57 @@
+// What the text export and the PDF have in common.
+import { getChapter } from '../content/chapters';
+import { ENTRY_TYPE_LABELS, MOON_PHASE_LABELS } from '../content/labels';
+import { formatFullDate, formatNight, formatWeekday } from '../domain/format';
+import { getAnswer, getNightEntry } from '../domain/nightEntries';
+import { getNightFacts } from '../domain/nightFacts';
+import { isBlank } from '../domain/text';
+import { findRelease } from '../domain/wishes';
+import type { Cycle } from '../types/cycle';
+import type { JournalEntry } from '../types/journal';
+
+export interface AnsweredQuestion {
+  question: string;
+  answer: string;
+}
+
+/** "Samstag, 26. Dezember 2026" */
+export function formatLongDate(date: string): string {
+  return `${formatWeekday(date)}, ${formatFullDate(date)}`;
+}
+
+/** "Traum · Samstag, 26. Dezember 2026 · Zweite Nacht" */
+export function formatEntryHeading({
+  type,
+  date,
+  night,
+}: Pick<JournalEntry, 'type' | 'date' | 'night'>): string {
+  const nightLabels = night === null ? [] : [formatNight(night)];
+  return [ENTRY_TYPE_LABELS[type], formatLongDate(date), ...nightLabels].join(' · ');
+}
+
+/** "Donnerstag, 31. Dezember 2026 · Silvester · Letztes Viertel" */
+export function formatEvening(cycle: Cycle, night: number): string {
+  const { date, mainNight, moonPhase } = getNightFacts(cycle, night);
+  return [formatLongDate(date), mainNight?.name, MOON_PHASE_LABELS[moonPhase]]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function listAnsweredQuestions(cycle: Cycle, night: number): AnsweredQuestion[] {
+  return getChapter(night)
+    .questions.map(({ id, text }) => ({ question: text, answer: getAnswer(cycle, night, id) }))
+    .filter(({ answer }) => !isBlank(answer));
+}
+
+/** Only what was done: an export does not point out what was missed. */
+export function listCompletedSteps(cycle: Cycle, night: number): string[] {
+  const { ritualDone, taskDone, closedAt } = getNightEntry(cycle, night);
+  return [
+    { label: 'Ritual gemacht', isDone: ritualDone },
+    { label: 'Tagesaufgabe erledigt', isDone: taskDone },
+    { label: 'Wunsch losgelassen', isDone: findRelease(cycle, night) !== undefined },
+    { label: 'Nacht abgeschlossen', isDone: closedAt !== null },
+  ]
+    .filter(({ isDone }) => isDone)
+    .map(({ label }) => label);
+}

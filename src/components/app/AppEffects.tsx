@@ -1,7 +1,15 @@
+import { usePurchaseUpdates } from '../../hooks/usePurchaseUpdates';
+import { useReminderReconciliation } from '../../hooks/useReminderReconciliation';
+import { useReminderTaps } from '../../hooks/useReminderTaps';
 import { useStoreLifecycle } from '../../hooks/useStoreLifecycle';
+import { useWidgetUpdates } from '../../hooks/useWidgetUpdates';
 
 /** Runs what belongs to no screen. It renders nothing, so its updates re-render nothing else. */
 export function AppEffects(): null {
   useStoreLifecycle();
+  usePurchaseUpdates();
+  useReminderReconciliation();
+  useReminderTaps();
+  useWidgetUpdates();
   return null;
 }

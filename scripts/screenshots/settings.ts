@@ -1,0 +1,41 @@
+import { pressButton } from '../support/preview';
+import type { Shot } from '../support/shot';
+
+const options = { scenario: 'drafts', now: '2026-12-10T19:00' } as const;
+const route = '/settings';
+
+export const SHOTS: Shot[] = [
+  {
+    name: 'settings-denied',
+    route,
+    options: { ...options, notificationPermission: 'denied' },
+    prepare: (page) => page.getByRole('switch', { name: 'Abends um 18:00' }).click(),
+  },
+  {
+    name: 'settings-start-day',
+    route,
+    options: { ...options, now: '2026-12-24T12:00' },
+    prepare: (page) => pressButton(page, 'Erster Abend'),
+  },
+  {
+    name: 'settings-month',
+    route,
+    options,
+    prepare: (page) => pressButton(page, 'Monat der ersten Nacht'),
+  },
+  {
+    name: 'settings-theme',
+    route,
+    options,
+    prepare: (page) => pressButton(page, 'Erscheinungsbild'),
+  },
+  { name: 'settings-all', route, options, height: 1500 },
+  {
+    name: 'settings-unlocked',
+    route,
+    options: { scenario: 'midSeason', now: '2026-12-28T19:00', unlocked: '1' },
+    height: 1500,
+    prepare: (page) => page.getByRole('switch', { name: 'Abends um 18:00' }).click(),
+  },
+  { name: 'settings-privacy', route: '/privacy', options, height: 1500 },
+];

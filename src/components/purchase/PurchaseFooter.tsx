@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProductPrice } from '../../hooks/useProductPrice';
+import { usePurchaseRequest } from '../../hooks/usePurchaseRequest';
+import { spacing } from '../../theme';
+import { Button, Notice } from '../common';
+import { PurchaseStatusNotice } from './PurchaseStatusNotice';
+
+export function PurchaseFooter(): ReactElement {
+  const { price, reloadPrice } = useProductPrice();
+  const { runningKind, timedOutKind, startRequest } = usePurchaseRequest();
+  const isPriceUnavailable = price.status === 'unavailable';
+
+  function getBuyLabel(localizedPrice: string): string {
+    if (runningKind === 'buy') return 'Warte auf den Store …';
+    if (timedOutKind === 'buy') return 'Erneut versuchen';
+    return `Für ${localizedPrice} freischalten`;
+  }
+
+  return (
+    <View style={styles.footer}>
+      {isPriceUnavailable && timedOutKind === null ? (
+        <Notice
+          icon="cloud-offline-outline"
+          tone="error"
+          text="Der Store nennt gerade keinen Preis. Prüfe deine Verbindung."
+        />
+      ) : (
+        <PurchaseStatusNotice timedOutKind={timedOutKind} />
+      )}
+      <View>
+        {price.status === 'ready' ? (
+          <Button
+            label={getBuyLabel(price.localizedPrice)}
+            busy={runningKind === 'buy'}
+            disabled={runningKind === 'restore'}
+            onPress={() => startRequest('buy')}
+          />
+        ) : (
+          <Button
+            label={isPriceUnavailable ? 'Preis erneut laden' : 'Preis wird geladen …'}
+            busy={!isPriceUnavailable}
+            onPress={reloadPrice}
+          />
+        )}
+        <Button
+          label="Kauf wiederherstellen"
+          variant="plain"
+          busy={runningKind === 'restore'}
+          disabled={runningKind === 'buy'}
+          onPress={() => startRequest('restore')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, marginBottom: -spacing.md },
+});

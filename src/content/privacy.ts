@@ -1,0 +1,45 @@
+export type PrivacyTopicId =
+  'device' | 'backup' | 'sharing' | 'wishes' | 'permissions' | 'outside' | 'purchase' | 'deletion';
+
+export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text: string }[] = [
+  {
+    id: 'device',
+    title: 'Die App sendet nichts',
+    text: 'Wünsche, Antworten, Journal und Fotos liegen auf deinem Telefon. Es gibt kein Konto, keinen Server, keine Werbung und keine Nutzungsstatistik. Wir können nichts davon lesen.',
+  },
+  {
+    id: 'backup',
+    title: 'Die Sicherung deines Telefons',
+    text: 'Sichert sich dein Telefon bei Apple oder Google, können die Daten der App dabei sein. Das bestimmst du in den Systemeinstellungen. Sicher vollständig ist nur die Sicherungsdatei, die du in der App erstellst.',
+  },
+  {
+    id: 'sharing',
+    title: 'Exporte und Sicherungsdateien',
+    text: 'Eine Datei verlässt die App nur, wenn du sie teilst, und du wählst, wohin. Sie ist nicht verschlüsselt: Wer sie hat, kann sie lesen.',
+  },
+  {
+    id: 'wishes',
+    title: 'Versiegelte Wünsche',
+    text: 'Sie sind so gespeichert, dass niemand sie aus Versehen liest. Eine Verschlüsselung ist das nicht. Lässt du einen Wunsch los, löscht die App seinen Text.',
+  },
+  {
+    id: 'outside',
+    title: 'Erinnerungen, Widget und Bilder',
+    text: 'Erinnerungen plant dein Telefon selbst. Sie, das Widget und die Bilder zum Teilen enthalten nie etwas, das du geschrieben hast.',
+  },
+  {
+    id: 'permissions',
+    title: 'Fotos und App-Sperre',
+    text: 'Die App übernimmt nur Fotos, die du auswählst, und speichert sie ohne Ortsangabe. Gesicht, Fingerabdruck oder Code prüft allein dein Telefon.',
+  },
+  {
+    id: 'purchase',
+    title: 'Dein Kauf',
+    text: 'Den Kauf wickelt der App Store oder Google Play ab, nach seinen eigenen Regeln. Die App fragt dort nach dem Preis und, wenn du sie öffnest, nach deinem Kauf. Sie merkt sich dessen Kennung. Deine Zahlungsdaten sieht sie nie.',
+  },
+  {
+    id: 'deletion',
+    title: 'Löschen',
+    text: 'Einträge und ganze Jahre kannst du in der App löschen. Entfernst du die App, verschwindet alles von diesem Telefon. Sicherungen und geteilte Dateien bleiben, bis du sie selbst löschst.',
+  },
+];

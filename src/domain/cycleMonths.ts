@@ -25,3 +25,7 @@ export function listCycleMonths(cycle: Cycle): CycleMonth[] {
 export function findCycleMonth(cycle: Cycle, monthKey: string): CycleMonth | undefined {
   return listCycleMonths(cycle).find((cycleMonth) => cycleMonth.monthKey === monthKey);
 }
+
+export function getMonthNote(cycle: Cycle, month: number): string {
+  return cycle.monthNotes[month]?.text ?? '';
+}

@@ -6,7 +6,7 @@ import { ThemeProvider } from '../../contexts/ThemeContext';
 import { getColors, spacing } from '../../theme';
 import { AppText } from '../common';
 
-interface NightBannerProps {
+export interface NightBannerProps {
   night: number;
   overline: string;
   title: string;

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { getNightImages } from '../../content/images';
+import { formatSeason } from '../../domain/format';
+import { useSeasonEntries } from '../../hooks/useCycleEntries';
+import type { Cycle } from '../../types/cycle';
+import { Card, HeroScreen, HeroTitle, ListGroup, ListRow, LoadingState } from '../common';
+import { CycleSummaryCard } from '../review/CycleSummaryCard';
+import { ArchivedDrafts } from './ArchivedDrafts';
+import { CycleReadingGroup } from './CycleReadingGroup';
+import { DeleteCycleDialog } from './DeleteCycleDialog';
+import { getCoverNight } from './getCoverNight';
+
+export function CyclePage({ cycle }: { cycle: Cycle }): ReactElement {
+  const entries = useSeasonEntries(cycle.year);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  return (
+    <HeroScreen
+      title="Archiv"
+      image={getNightImages(getCoverNight(cycle.year)).scene}
+      hero={<HeroTitle overline="Rauhnächte" title={formatSeason(cycle.year)} />}
+    >
+      {entries ? (
+        <CycleSummaryCard cycle={cycle} entryCount={entries.length} />
+      ) : (
+        <Card>
+          <LoadingState />
+        </Card>
+      )}
+      <CycleReadingGroup cycle={cycle} />
+      <ArchivedDrafts cycle={cycle} />
+      <ListGroup>
+        <ListRow
+          icon="trash-outline"
+          label="Diese Rauhnächte löschen"
+          destructive
+          disabled={!entries}
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      </ListGroup>
+      {isDeleteDialogOpen && entries && (
+        <DeleteCycleDialog
+          cycle={cycle}
+          entries={entries}
+          onDismiss={() => setIsDeleteDialogOpen(false)}
+        />
+      )}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { Fragment, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { NIGHT_COUNT } from '../../constants/limits';
+import { getChapter } from '../../content/chapters';
+import { getNightImages } from '../../content/images';
+import { getCycleMonth } from '../../domain/cycleMonths';
+import { formatMonthKey, formatNight, getMonthName } from '../../domain/format';
+import { getNightOfMonth } from '../../domain/monthMapping';
+import { useSetting } from '../../hooks/useSettings';
+import type { RootStackParamList } from '../../navigation/types';
+import type { Cycle } from '../../types/cycle';
+import { AppText, Card, CardCaption, HeroScreen, HeroTitle, OriginTag } from '../common';
+import { LockedFeatureCard } from './LockedFeatureCard';
+import { MonthJournal } from './MonthJournal';
+import { MonthNightCard } from './MonthNightCard';
+import { MonthNote } from './MonthNote';
+import { PeriodBar } from './PeriodBar';
+
+interface MonthPageProps {
+  cycle: Cycle;
+  month: number;
+}
+
+export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList, 'Month'>>();
+  const unlocked = useSetting('unlocked');
+  const { night, monthKey } = getCycleMonth(cycle, getNightOfMonth(cycle, month));
+  const { name, oldName, meaning, origin } = getMonthName(month);
+
+  const handleStep = (offset: number): void => {
+    const target = getCycleMonth(cycle, night + offset);
+    navigation.setParams({ month: target.month });
+    AccessibilityInfo.announceForAccessibility(formatMonthKey(target.monthKey));
+  };
+
+  return (
+    <HeroScreen
+      title="Monatsseite"
+      image={getNightImages(night).scene}
+      hero={<HeroTitle overline={`${formatNight(night)} · ${name}`} title={oldName} />}
+    >
+      <Card>
+        <PeriodBar
+          label={formatMonthKey(monthKey)}
+          hasPrevious={night > 1}
+          hasNext={night < NIGHT_COUNT}
+          onStep={handleStep}
+          onOpenOverview={() => navigation.popTo('Months', { year: cycle.year })}
+        />
+        <CardCaption
+          icon="book-outline"
+          label={`Der Name „${oldName}“`}
+          accessory={<OriginTag origin={origin} />}
+        />
+        <AppText variant="story">{meaning}</AppText>
+      </Card>
+      {/* The key saves typed text and resets the entry list when the month changes. */}
+      <Fragment key={monthKey}>
+        {unlocked ? (
+          <MonthNightCard cycle={cycle} night={night} />
+        ) : (
+          <LockedFeatureCard
+            feature="months"
+            title={`Im ${name} kehren deine Worte zurück`}
+            contents={[
+              {
+                icon: 'moon-outline',
+                text: `Deine Antworten aus der Nacht zum Thema „${getChapter(night).theme}“`,
+              },
+              { icon: 'book-outline', text: `Dein Journal aus dem ${name}, an einem Ort` },
+              { icon: 'create-outline', text: 'Eine Notiz dazu, was daraus geworden ist' },
+            ]}
+          />
+        )}
+        <MonthNote cycle={cycle} month={month} />
+        {unlocked && <MonthJournal month={month} monthKey={monthKey} />}
+      </Fragment>
+    </HeroScreen>
+  );
+}

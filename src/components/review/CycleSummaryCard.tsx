@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countAnswers } from '../../domain/answers';
+import { formatCycleDates } from '../../domain/cycleText';
+import { spacing } from '../../theme';
+import type { Cycle } from '../../types/cycle';
+import { AppText, Card, CardCaption } from '../common';
+
+interface CycleSummaryCardProps {
+  cycle: Cycle;
+  /** The number of journal entries in the cycle's season. */
+  entryCount: number;
+}
+
+export function CycleSummaryCard({ cycle, entryCount }: CycleSummaryCardProps): ReactElement {
+  const statistics = [
+    { count: Object.keys(cycle.nights).length, singular: 'Nacht', plural: 'Nächte' },
+    { count: countAnswers(cycle), singular: 'Antwort', plural: 'Antworten' },
+    { count: entryCount, singular: 'Eintrag', plural: 'Einträge' },
+  ].map(({ count, singular, plural }) => ({ count, noun: count === 1 ? singular : plural }));
+  return (
+    <Card>
+      <CardCaption icon="moon-outline" label={formatCycleDates(cycle)} />
+      <View
+        accessible
+        aria-label={statistics.map(({ count, noun }) => `${count} ${noun}`).join(', ')}
+        style={styles.statistics}
+      >
+        {statistics.map(({ count, noun }) => (
+          <View key={noun} style={styles.statistic}>
+            <AppText variant="numeral">{count}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {noun}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xl },
+  statistic: { alignItems: 'center' },
+});

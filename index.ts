@@ -3,8 +3,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './App';
 import { createDeviceServices } from './src/services/deviceServices';
+import { registerWidgets } from './src/widgets/registerWidgets';
 
 void preventAutoHideAsync();
+registerWidgets();
 
 const services = createDeviceServices();
 registerRootComponent(() => createElement(App, { services }));

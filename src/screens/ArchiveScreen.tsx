@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CycleCard } from '../components/archive/CycleCard';
-import { EmptyState, LoadingState, Screen } from '../components/common';
+import { EmptyState, ListGroup, LoadingState, Screen } from '../components/common';
+import { ExportAllRow } from '../components/export/ExportAllRow';
 import { NextCycleCard } from '../components/review/NextCycleCard';
 import { ILLUSTRATIONS } from '../content/images';
 import { useAllCycles } from '../hooks/useCycles';
@@ -27,6 +28,9 @@ export function ArchiveScreen(): ReactElement {
           text="Schreib deine ersten Rauhnächte. Sobald du die nächsten beginnst, werden sie hier aufbewahrt."
         />
       )}
+      <ListGroup>
+        <ExportAllRow />
+      </ListGroup>
     </Screen>
   );
 }

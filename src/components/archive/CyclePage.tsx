@@ -4,6 +4,7 @@ import { formatSeason } from '../../domain/format';
 import { useSeasonEntries } from '../../hooks/useCycleEntries';
 import type { Cycle } from '../../types/cycle';
 import { Card, HeroScreen, HeroTitle, ListGroup, ListRow, LoadingState } from '../common';
+import { CycleExportGroup } from '../export/CycleExportGroup';
 import { CycleSummaryCard } from '../review/CycleSummaryCard';
 import { ArchivedDrafts } from './ArchivedDrafts';
 import { CycleReadingGroup } from './CycleReadingGroup';
@@ -27,6 +28,7 @@ export function CyclePage({ cycle }: { cycle: Cycle }): ReactElement {
         </Card>
       )}
       <CycleReadingGroup cycle={cycle} />
+      <CycleExportGroup cycle={cycle} />
       <ArchivedDrafts cycle={cycle} />
       <ListGroup>
         <ListRow

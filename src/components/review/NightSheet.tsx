@@ -11,6 +11,7 @@ import { useAccessContext } from '../../hooks/useAccessContext';
 import { radii } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { AppText, Moon, Notice, Sheet } from '../common';
+import { NightSheetShareButton } from '../export/NightSheetShareButton';
 import { AnswerList } from './AnswerList';
 import { NightBanner } from './NightBanner';
 import { NightCheckoffs } from './NightCheckoffs';
@@ -65,6 +66,7 @@ export function NightSheet({ cycle, night, onDismiss }: NightSheetProps): ReactE
         </>
       )}
       <AnswerList answers={answers} />
+      <NightSheetShareButton cycle={cycle} night={night} />
     </Sheet>
   );
 }

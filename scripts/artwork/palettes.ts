@@ -24,14 +24,14 @@ function parsePalette(colors: string): Palette {
 
 /** Columns: zenith, sky, horizon, ridge, snow, shade, silhouette. */
 export const PALETTES = {
-  deepBlue: parsePalette('#040b22 #1a4084 #86b2e6 #2f5494 #b4cdf0 #3a5c9c #06102a'),
+  deepBlue: parsePalette('#040b22 #173a7a #86b2e6 #2f5494 #b4cdf0 #3a5c9c #06102a'),
   violet: parsePalette('#0d0828 #48308c #c3a0e6 #57409a #cdb9ee #57449a #110a2c'),
   firGreen: parsePalette('#031412 #125046 #96d2ac #2a6c5c #bfe2d0 #35705f #031512'),
   plum: parsePalette('#150a22 #622f62 #f0a8b4 #74437c #ecc4d8 #6c4580 #190b24'),
   petrol: parsePalette('#02121e #0c4c6c #86d4e8 #1f6a8a #b5e0ee #2b6c8e #031724'),
   peach: parsePalette('#091226 #3c466e #f8bf98 #5b5a80 #d5c5d0 #4c5278 #0b1024'),
   olive: parsePalette('#06101c #2a4e50 #e6e6a4 #4d7068 #c8d8c2 #41656a #08151a'),
-  wine: parsePalette('#170612 #74243f #f59576 #8a3a52 #eebcbc #7a3c58 #1b0814'),
+  wine: parsePalette('#170612 #68223c #f59576 #8a3a52 #eebcbc #7a3c58 #1b0814'),
   indigo: parsePalette('#050514 #28285e #8a80c4 #383874 #9c9acc #32325f #090818'),
   amber: parsePalette('#100a10 #5c3c28 #ffc870 #7c5640 #ecd2b4 #594658 #150c10'),
   silver: parsePalette('#080c14 #364658 #b8cad8 #4c6076 #d5e0ea #4c5e76 #0a1018'),

@@ -75,7 +75,7 @@ export function drawRoots(random: Random): Markup {
     drawBackdrop(random, palette, -30),
     drawGrassyHill(random, [1230, 1185, 1150, 1185, 1230], palette.silhouette),
     drawGlow([540, 1270], [340, 130], LIGHT.amber, 0.25),
-    createElement('g', { transform: 'translate(540 1160) scale(1.5 -0.8)' }, roots),
+    createElement('g', { transform: 'translate(540 1150) scale(1.5 -0.8)' }, roots),
     drawGlow([540, 1172], [130, 22], palette.silhouette, 1),
     drawGlow([540, 1180], [70, 30], palette.silhouette, 1),
     drawBranchingTree(random, { x: 540, y: 1168, height: 420 }, palette.silhouette, (tip) =>

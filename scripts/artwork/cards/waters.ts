@@ -112,7 +112,7 @@ export function drawCourage(random: Random): Markup {
   };
   const cliff = toPolygonPath([
     ...createJaggedLine(random, [300, 1290], [470, 1096], 0.16),
-    ...createJaggedLine(random, [620, 1092], [800, 1290], 0.16),
+    ...createJaggedLine(random, [620, 1092], [760, 1290], 0.16),
   ]);
   const beamPaint = createLinearGradient(
     [0, 0],

@@ -101,7 +101,7 @@ export function drawClouds(random: Random, box: Box, color: string, opacity: num
 
 export function drawSnowfall(random: Random, count: number): Markup {
   return createSequence(count, () => {
-    const center = getRandomPoint(random, [0, TEXT_AREA_BOTTOM + 15, CANVAS_WIDTH, 600]);
+    const center = getRandomPoint(random, [0, TEXT_AREA_BOTTOM + 60, CANVAS_WIDTH, 600]);
     const radius = 2 + random(0, 1) ** 4 * 6;
     return drawGlow(center, [radius, radius], '#ffffff', random(0.35, 0.9));
   });

@@ -1,15 +1,13 @@
 import { mixColors } from '../core/color';
-import { createProfile, createSequence, getPolarPoint, type Point } from '../core/geometry';
+import { createSequence, getPolarPoint, type Point } from '../core/geometry';
 import type { Random } from '../core/random';
 import {
-  createVerticalGradient,
   drawGlow,
   fillCircle,
   fillPath,
   placeMarkup,
   strokePath,
   toEllipsePath,
-  toPolygonPath,
   type Markup,
 } from '../core/svg';
 import { drawNightSky, drawSnowfall, drawSparkle } from '../landscape/sky';
@@ -19,14 +17,13 @@ import {
   drawRidge,
   drawSnowField,
   getTerrainColor,
-  toTerrainPath,
 } from '../landscape/terrain';
 import { drawBranchingTree, drawGrass } from '../landscape/trees';
 import { drawHalo, drawLantern, drawLightPool, drawSparks } from '../motifs/lights';
 import { LIGHT, PALETTES } from '../palettes';
 
 const palette = PALETTES.amber;
-const ROAD_PATH = 'M500 1080C380 1100 260 1130 140 1260V1900H940V1260C820 1130 700 1100 590 1080Z';
+const BANK_HEIGHTS = [1000, 1050, 1215, 1480, 1480, 1240, 1060, 1000];
 
 function drawWheel(center: Point, radius: number, color: string): Markup {
   const spokes = createSequence(
@@ -80,47 +77,9 @@ function drawGoldChips(random: Random): Markup {
   });
 }
 
-/** The left bank of the sunken road: bare earth and roots under a snow cornice. */
-function drawBank(random: Random): Markup {
-  const crest = createProfile([
-    985, 1010, 1075, 1150, 1300, 1500, 1900, 1900, 1900, 1900, 1900, 1900,
-  ]);
-  const roots = createSequence(14, () => {
-    const x = random(0, 250);
-    return strokePath(
-      `M${x} ${crest(x) + 70}q${random(-24, 24)} 50 ${random(-30, 10)} ${random(80, 150)}`,
-      palette.shade,
-      random(1, 3),
-      0.35,
-    );
-  });
-  const createEdge = (depth: number): Point[] =>
-    createSequence(61, (index) => [
-      index * 6,
-      crest(index * 6) +
-        depth *
-          (1.05 - index / 60) *
-          (1 + 0.07 * Math.sin(index * 0.4) + 0.04 * Math.sin(index * 0.93)),
-    ]);
-  return [
-    fillPath(toTerrainPath(crest), mixColors(palette.silhouette, palette.shade, 0.25)),
-    roots,
-    fillPath(
-      toPolygonPath([...createEdge(-6), ...createEdge(130).reverse()]),
-      createVerticalGradient(
-        [985, 1230],
-        mixColors(palette.snow, palette.shade, 0.35),
-        palette.shade,
-      ),
-    ),
-    drawBranchingTree(random, { x: 50, y: 1024, height: 600 }, palette.silhouette),
-    drawGrass(random, { x: 170, y: 1066, height: 60 }, palette.silhouette),
-  ];
-}
-
 export function drawGoldenCart(random: Random): Markup {
   return [
-    drawNightSky(random, palette, -75, 980),
+    drawNightSky(random, palette, -15, 980),
     drawRidge(random, palette, { heights: [880, 930, 965, 940, 890], proximity: 0.05 }),
     drawRidge(random, palette, {
       heights: [930, 990, 1040, 1000, 930],
@@ -128,29 +87,27 @@ export function drawGoldenCart(random: Random): Markup {
       treeHeights: [30, 60],
     }),
     drawMist(random, 1040, palette.horizon, 0.4),
-    drawSnowField(random, palette, [900, 950, 1050, 1080, 1050, 945, 890], 0.3),
+    drawSnowField(random, palette, [900, 950, 1050, 1080, 1050, 945, 890], 0.5),
     [
-      [215, 985, 240],
-      [880, 975, 270],
-    ].map(([x = 0, y = 0, height = 0]) =>
-      drawBranchingTree(random, { x, y, height }, getTerrainColor(palette, 0.65)),
-    ),
-    fillPath(
-      ROAD_PATH,
-      createVerticalGradient(
-        [1080, 1300],
-        mixColors(palette.snow, palette.shade, 0.4),
-        mixColors(palette.shade, palette.silhouette, 0.45),
-      ),
-    ),
+      { x: 215, y: 985, height: 240 },
+      { x: 880, y: 975, height: 270 },
+    ].map((tree) => drawBranchingTree(random, tree, getTerrainColor(palette, 0.65))),
+    drawSnowField(random, palette, [1090, 1082, 1090], 0.15),
     strokePath(
       'M530 1084C440 1120 400 1230 340 1400M560 1084C620 1130 700 1230 760 1400',
       palette.silhouette,
       9,
       0.22,
     ),
-    drawBank(random),
-    placeMarkup({ x: 1080, y: 16, isMirrored: true }, drawBank(random)),
+    drawSnowField(random, palette, BANK_HEIGHTS, 0.95),
+    [40, 1040].map((x) =>
+      drawBranchingTree(random, { x, y: 1036, height: 600 }, palette.silhouette),
+    ),
+    [
+      { x: 150, y: 1110, height: 64 },
+      { x: 200, y: 1200, height: 76 },
+      { x: 900, y: 1150, height: 64 },
+    ].map((tuft) => drawGrass(random, tuft, palette.silhouette)),
     drawGlow([520, 1136], [280, 22], palette.silhouette, 0.6),
     placeMarkup({ x: 515, y: 1132, scale: 1.22 }, drawCart()),
     drawGlow([520, 1186], [300, 44], palette.silhouette, 0.5),

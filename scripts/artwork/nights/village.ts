@@ -34,7 +34,7 @@ function drawWildHost(random: Random): Markup {
     return fillPath(
       `M${start}Q760 ${control} ${end}Q760 ${control + width * 2} ${start}Z`,
       windPaint,
-      0.045,
+      0.032,
     );
   });
   const riderPaint = createLinearGradient(

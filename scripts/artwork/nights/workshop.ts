@@ -108,7 +108,7 @@ function drawBootSign(): Markup {
 export function drawWorkshop(random: Random): Markup {
   const distantColor = getTerrainColor(palette, 0.25);
   return [
-    drawNightSky(random, palette, -35),
+    drawNightSky(random, palette, -20),
     drawClouds(random, [0, 790, 1080, 100], palette.horizon, 0.25),
     fillPath(
       'M214 1000V850L220 846L238 742L256 846L262 850V1000ZM880 1000V880H874L900 812L926 880H920V1000Z',

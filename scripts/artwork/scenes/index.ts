@@ -15,15 +15,15 @@ export const SCENE_DEFINITIONS: ImageDefinition[] = [
   defineScene('preparation-light', 10, (random) =>
     drawPreparation(random, PALETTES.paleSage, 'light'),
   ),
-  defineScene('preparation-dark', 10, (random) => drawPreparation(random, PALETTES.spruce, 'dark')),
+  defineScene('preparation-dark', 11, (random) => drawPreparation(random, PALETTES.spruce, 'dark')),
   defineScene('reflection-light', 20, (random) =>
     drawReflectionLake(random, PALETTES.paleRose, 'light'),
   ),
   defineScene('reflection-dark', 20, (random) =>
     drawReflectionLake(random, PALETTES.slate, 'dark'),
   ),
-  defineScene('onboarding', 30, drawOnboarding),
-  defineScene('purchase', 40, drawPurchase),
+  defineScene('onboarding', 31, drawOnboarding),
+  defineScene('purchase', 41, drawPurchase),
   defineScene('thirteenth', 50, drawThirteenth),
   {
     ...defineScene('release', 60, drawRelease),

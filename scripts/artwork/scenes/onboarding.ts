@@ -71,7 +71,7 @@ export function drawOnboarding(random: Random): Markup {
       0.6,
     ),
     lanterns,
-    placeMarkup({ x: 540, y: 1204, scale: 1.05 }, drawTraveller(palette.silhouette)),
+    placeMarkup({ x: 476, y: 1186, scale: 1.05 }, drawTraveller(palette.silhouette)),
     drawFirs(random, palette, [
       [130, 1110, 250],
       [940, 1140, 270],

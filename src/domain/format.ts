@@ -73,3 +73,8 @@ export function formatNight(night: number): string {
 export function formatSource({ author, title, year }: Source): string {
   return [author, title, year].filter(Boolean).join(', ');
 }
+
+/** "dritten", as in "Zur dritten Nacht". */
+export function formatInflectedOrdinal(night: number): string {
+  return `${getItem(NIGHT_ORDINALS, night - 1).toLowerCase()}n`;
+}

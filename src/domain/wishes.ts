@@ -5,7 +5,7 @@ import type { Note } from '../types/record';
 import { type AccessContext, getNightAccess } from './access';
 import { getItem } from './arrays';
 import { createNote } from './note';
-import { getCycleState, getSeasonEnd } from './season';
+import { getCurrentNight, getCycleState, getSeasonEnd, NIGHT_NUMBERS } from './season';
 import { countCharacters, isBlank } from './text';
 import { decodeWish, encodeWish } from './wishEncoding';
 
@@ -84,6 +84,15 @@ export function getReleaseStatus(
   if (cycle.archivedAt !== null) return 'archived';
   if (!getNightAccess(cycle, night, context).canAct) return 'notYet';
   return cycle.wishes.status === 'sealed' ? 'available' : 'unsealed';
+}
+
+/** The current night if its wish is waiting, otherwise the earliest missed one. */
+export function getNextReleasableNight(cycle: Cycle, context: AccessContext): number | null {
+  const nights = NIGHT_NUMBERS.filter(
+    (night) => getReleaseStatus(cycle, night, context) === 'available',
+  );
+  const currentNight = getCurrentNight(cycle, context.now);
+  return nights.find((night) => night === currentNight) ?? nights[0] ?? null;
 }
 
 /** Erases one random wish for good. */

@@ -10,3 +10,16 @@ export interface StorageStatusState {
 export function createStorageStatusStore(): StoreApi<StorageStatusState> {
   return createStore<StorageStatusState>(() => ({ saveState: 'saved', unreadableValues: [] }));
 }
+
+/** Resolves once the waiting writes have succeeded, or one of them has failed. */
+export function waitForWriteAttempt(store: StoreApi<StorageStatusState>): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (store.getState().saveState === 'saving') return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = store.subscribe(check);
+    check();
+  });
+}

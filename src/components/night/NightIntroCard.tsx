@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { MOON_PHASE_LABELS } from '../../content/labels';
+import { formatDay, formatSeason, formatWeekdayAndDay } from '../../domain/format';
+import { getNightFacts } from '../../domain/nightFacts';
+import { AppText, Card, Notice } from '../common';
+import type { NightSectionProps } from './nightProps';
+import { ThemeSummary } from './ThemeSummary';
+
+export function NightIntroCard({ cycle, night, access }: NightSectionProps): ReactElement {
+  const { date, moonPhase } = getNightFacts(cycle, night);
+  return (
+    <Card>
+      <AppText variant="caption" color="textSecondary" centered>
+        {formatWeekdayAndDay(date)} · {MOON_PHASE_LABELS[moonPhase]}
+      </AppText>
+      <ThemeSummary night={night} />
+      {!access.canReadStory && (
+        <Notice
+          icon="time-outline"
+          text={`Geschichte, Überlieferung und Archetyp kannst du am ${formatDay(date)} ab 18:00 lesen.`}
+        />
+      )}
+      {cycle.archivedAt !== null && (
+        <Notice
+          icon="archive-outline"
+          text={`Aus deinen Rauhnächten ${formatSeason(cycle.year)}. Im Archiv lässt sich nichts mehr ändern.`}
+        />
+      )}
+    </Card>
+  );
+}

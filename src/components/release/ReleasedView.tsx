@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { getChapter } from '../../content/chapters';
+import { formatNight } from '../../domain/format';
+import { spacing } from '../../theme';
+import type { Cycle } from '../../types/cycle';
+import { AppText, Button } from '../common';
+import { describeReleases } from '../wishes/describeReleases';
+import { WishSlips } from '../wishes/WishSlips';
+import { CeremonyScreen } from './CeremonyScreen';
+
+export function ReleasedView({ cycle, night }: { cycle: Cycle; night: number }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <CeremonyScreen
+      overline={formatNight(night)}
+      title="Losgelassen"
+      text="Der Wunsch dieser Nacht ist fort. Um ihn musst du dich nicht mehr kümmern."
+      actions={<Button label="Fertig" onPress={() => navigation.goBack()} />}
+    >
+      <Animated.View entering={FadeIn.duration(900)} style={styles.summary}>
+        <AppText variant="quote" centered>
+          „{getChapter(night).archetype.sentence}“
+        </AppText>
+        <WishSlips wishes={cycle.wishes} />
+        <AppText variant="label" centered>
+          {describeReleases(cycle.wishes)}
+        </AppText>
+      </Animated.View>
+    </CeremonyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignSelf: 'stretch', gap: spacing.xl },
+});

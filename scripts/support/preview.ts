@@ -81,3 +81,13 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Drags down the slip by `fraction` of its height, and keeps the pointer pressed. */
+export async function dragSlip(page: Page, fraction: number): Promise<void> {
+  const box = await page.getByRole('img', { name: 'Ein versiegelter Zettel' }).boundingBox();
+  if (!box) throw new Error('The slip is not visible');
+  const centerX = box.x + box.width / 2;
+  await page.mouse.move(centerX, box.y + 5);
+  await page.mouse.down();
+  await page.mouse.move(centerX, box.y + 15 + fraction * box.height, { steps: 12 });
+}

@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
-import { Card, CardCaption, HeroScreen, HeroTitle } from '../components/common';
-import { Countdown } from '../components/home/Countdown';
-import { SCENES } from '../content/images';
-import { useTheme } from '../contexts/ThemeContext';
-import { toDateString } from '../domain/calendar';
-import { formatWeekdayAndDay } from '../domain/format';
-import { getNightOpeningTime } from '../domain/season';
+import { NightHome } from '../components/home/NightHome';
+import { PreparationHome } from '../components/home/PreparationHome';
+import { ReflectionHome } from '../components/home/ReflectionHome';
+import { SeasonEndHome } from '../components/home/SeasonEndHome';
+import { getCycleState, getFeaturedNight } from '../domain/season';
 import { useCurrentCycle } from '../hooks/useCycles';
 import { useNow } from '../hooks/useNow';
 
 export function HomeScreen(): ReactElement {
-  const { scheme } = useTheme();
   const cycle = useCurrentCycle();
   const now = useNow();
-  return (
-    <HeroScreen
-      title={formatWeekdayAndDay(toDateString(now))}
-      left={null}
-      image={SCENES.preparation[scheme]}
-      imageScheme={scheme}
-      hero={<HeroTitle title="Vorbereitung" />}
-    >
-      <Card>
-        <CardCaption icon="hourglass-outline" label="Bis zur ersten Nacht" />
-        <Countdown target={getNightOpeningTime(cycle, 1)} />
-      </Card>
-    </HeroScreen>
+  const state = getCycleState(cycle, now);
+  if (state === 'preparation') return <PreparationHome cycle={cycle} />;
+  if (state === 'reflection') return <ReflectionHome cycle={cycle} />;
+
+  const night = getFeaturedNight(cycle, now);
+  return night === null ? (
+    <SeasonEndHome cycle={cycle} />
+  ) : (
+    <NightHome cycle={cycle} night={night} />
   );
 }

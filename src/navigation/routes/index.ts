@@ -1,4 +1,6 @@
 import { HomeScreen } from '../../screens/HomeScreen';
+import { MoreScreen } from '../../screens/MoreScreen';
+import { NightsScreen } from '../../screens/NightsScreen';
 import type { StackRoute, TabRoute } from '../route';
 import { BACKUP_ROUTES } from './backup';
 import { BOARD_ROUTES } from './board';
@@ -11,8 +13,16 @@ import { SETTINGS_ROUTES } from './settings';
 
 export const TAB_ROUTES: readonly TabRoute[] = [
   { name: 'Home', component: HomeScreen, path: '', label: 'Start', icon: 'home' },
+  { name: 'Nights', component: NightsScreen, path: 'nights', label: 'Nächte', icon: 'moon' },
   ...JOURNAL_TABS,
   ...CARD_TABS,
+  {
+    name: 'More',
+    component: MoreScreen,
+    path: 'more',
+    label: 'Mehr',
+    icon: 'ellipsis-horizontal-circle',
+  },
 ];
 
 export const STACK_ROUTES: readonly StackRoute[] = [

@@ -17,7 +17,7 @@ export interface Placement {
   isMirrored?: boolean;
 }
 
-export function joinMarkup(markup: Markup): string {
+function joinMarkup(markup: Markup): string {
   return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
 }
 
@@ -27,7 +27,7 @@ export function createElement(tag: string, attributes: Attributes, children: Mar
 }
 
 /** The id is a content hash, so that drawing functions need no shared counter. */
-export function createDefinition(
+function createDefinition(
   tag: string,
   attributes: Attributes,
   children: Markup,

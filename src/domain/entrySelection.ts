@@ -1,5 +1,5 @@
 import type { Cycle } from '../types/cycle';
-import type { JournalEntry } from '../types/journal';
+import type { EntryType, JournalEntry } from '../types/journal';
 import { getSeasonDateRange } from './season';
 
 /** Includes both `firstDate` and `lastDate`, and keeps the order of `entries`. */
@@ -21,4 +21,12 @@ export function selectNightEntries(
   return selectEntriesBetween(entries, firstDate, lastDate).filter(
     (entry) => entry.night === night,
   );
+}
+
+/** A `type` of null selects every entry. */
+export function selectEntriesOfType(
+  entries: readonly JournalEntry[],
+  type: EntryType | null,
+): readonly JournalEntry[] {
+  return type === null ? entries : entries.filter((entry) => entry.type === type);
 }

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatEntryCaption, getPreviewText } from '../../domain/entryText';
 import { formatFullDate, formatWeekday, getDayOfMonth } from '../../domain/format';
 import { formatCount } from '../../domain/text';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import type { JournalEntry } from '../../types/journal';
-import { AppText, Card, Icon, Touchable } from '../common';
+import { AppText, Card, Touchable } from '../common';
 import { PhotoImage } from '../photos/PhotoImage';
 import { ENTRY_TYPE_ICONS } from './entryTypeIcons';
+import { SourceCaption } from './SourceCaption';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -34,12 +35,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry 
           </AppText>
         </View>
         <View style={styles.body}>
-          <View style={styles.captionRow}>
-            <Icon name={ENTRY_TYPE_ICONS[type]} size={sizes.iconSmall} color="primary" />
-            <AppText variant="caption" color="primary" style={styles.caption}>
-              {caption}
-            </AppText>
-          </View>
+          <SourceCaption icon={ENTRY_TYPE_ICONS[type]} label={caption} />
           {preview !== '' && <AppText numberOfLines={3}>{preview}</AppText>}
           {photos.length > 0 && (
             <View style={styles.thumbnails}>
@@ -63,8 +59,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingLeft: spacing.md },
   dateColumn: { minWidth: 38, alignItems: 'center' },
   body: { flex: 1, gap: 6, paddingTop: 2 },
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  caption: { flexShrink: 1 },
   thumbnails: { flexDirection: 'row', gap: 6, marginTop: 2 },
   thumbnail: { flex: 1, maxWidth: THUMBNAIL_SIZE, aspectRatio: 1, borderRadius: radii.input },
 });

@@ -1,0 +1,75 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ILLUSTRATIONS } from '../../content/images';
+import type { SearchDocument } from '../../domain/search/documents';
+import { parseQuery, searchDocuments } from '../../domain/search/matching';
+import { formatCount } from '../../domain/text';
+import { useSearchDocuments } from '../../hooks/useSearchDocuments';
+import { sizes, spacing } from '../../theme';
+import { AppText, EmptyState, LoadingState, ScrollContent } from '../common';
+import { SearchResultRow } from './SearchResultRow';
+
+const PROMPT = {
+  title: 'Wonach suchst du?',
+  text: 'Die Suche findet deine Einträge, Antworten und Notizen. Versiegelte Wünsche bleiben verborgen.',
+};
+const NO_RESULTS = {
+  title: 'Nichts gefunden',
+  text: 'Versuch es mit weniger Wörtern oder nur mit einem Teil des Wortes.',
+};
+
+export const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}): ReactElement {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<SearchDocument>>(null);
+  const { documents, isLoading } = useSearchDocuments();
+  const terms = useMemo(() => parseQuery(query), [query]);
+  const results = useMemo(() => searchDocuments(documents, terms), [documents, terms]);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
+
+  if (results.length === 0) {
+    if (terms.length > 0 && isLoading) return <LoadingState />;
+    return (
+      // Without growing, the hint stays at the top and so above the keyboard.
+      <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={styles.hint}>
+        <EmptyState
+          illustration={ILLUSTRATIONS.search}
+          {...(terms.length > 0 ? NO_RESULTS : PROMPT)}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={results}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => <SearchResultRow document={item} terms={terms} />}
+      ListHeaderComponent={
+        <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.count}>
+          {isLoading
+            ? 'Ältere Jahre werden noch durchsucht …'
+            : formatCount(results.length, 'Treffer', 'Treffer')}
+        </AppText>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: sizes.screenMargin,
+        paddingBottom: insets.bottom + spacing.md,
+      }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  hint: { flexGrow: 0 },
+  count: { marginTop: spacing.xs, marginBottom: spacing.md },
+});

@@ -1,0 +1,47 @@
+/** A text in lower case without accents and quotation marks, in both spellings of its umlauts. */
+export interface NormalizedText {
+  /** "Grüße" gives "grusse". */
+  plain: string;
+  /** "Grüße" gives "gruesse". */
+  expanded: string;
+}
+
+/** Quotation marks, apostrophes, soft hyphens and zero-width spaces. */
+const IGNORED_CHARACTERS = /["'`´„“”‚‘’ʼ«»‹›\u00AD\u200B]/g;
+const DASHES = /[\u2010-\u2015]/g;
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+const DECOMPOSED_UMLAUTS = /([aou])\u0308/g;
+
+export function normalizeText(text: string): NormalizedText {
+  const decomposed = text
+    .replace(IGNORED_CHARACTERS, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replaceAll('ß', 'ss')
+    .replace(DASHES, '-');
+  return {
+    plain: decomposed.replace(COMBINING_MARKS, ''),
+    expanded: decomposed.replace(DECOMPOSED_UMLAUTS, '$1e').replace(COMBINING_MARKS, ''),
+  };
+}
+
+/** One term for each distinct word. No character of `query` has a special meaning. */
+export function parseQuery(query: string): NormalizedText[] {
+  return [...new Set(query.split(/\s+/))].map(normalizeText).filter(({ plain }) => plain !== '');
+}
+
+export function containsTerm(text: NormalizedText, term: NormalizedText): boolean {
+  return text.plain.includes(term.plain) || text.expanded.includes(term.expanded);
+}
+
+/** The `documents` that contain every term, in any order. No terms match nothing. */
+export function searchDocuments<Document extends { normalized: NormalizedText }>(
+  documents: readonly Document[],
+  terms: readonly NormalizedText[],
+): readonly Document[] {
+  if (terms.length === 0) return [];
+  return terms.reduce(
+    (matches, term) => matches.filter(({ normalized }) => containsTerm(normalized, term)),
+    documents,
+  );
+}

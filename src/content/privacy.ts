@@ -24,7 +24,7 @@ export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text:
   },
   {
     id: 'outside',
-    title: 'Erinnerungen, Widget und Bilder',
+    title: 'Erinnerungen und Widget',
     text: 'Erinnerungen plant dein Telefon selbst. Sie, das Widget und die Bilder zum Teilen enthalten nie etwas, das du geschrieben hast.',
   },
   {

@@ -53,6 +53,6 @@ export const BENEFITS: readonly { id: BenefitId; title: string; text: string }[]
 export const FREE_FEATURES = [
   'Die ganze erste Nacht',
   'Wünsche versiegeln, loslassen und jede Nacht abschließen',
-  'Journal, Karten, Vision Board und Bibliothek',
-  'Rückblick auf die Nächte und Export als Text',
+  'Journal, Karten und Vision Board',
+  'Bibliothek, Rückblick und Widget',
 ] as const;

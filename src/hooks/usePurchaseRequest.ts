@@ -19,7 +19,8 @@ type OutcomeToasts = Partial<Record<PurchaseOutcome, ToastShowParams>>;
 
 const OUTCOME_TOASTS: Record<PurchaseRequestKind, OutcomeToasts> = {
   buy: {
-    cancelled: { type: 'info', text1: 'Kauf abgebrochen. Es wurde nichts berechnet.' },
+    // Says nothing about a charge: on Android, a payment in a banking app can outlive the dialog.
+    cancelled: { type: 'info', text1: 'Kauf abgebrochen. Alles Kostenlose bleibt dir.' },
     unavailable: {
       type: 'error',
       text1: 'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und versuch es noch einmal.',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, HeroScreen, HeroTitle, Notice } from '../components/common';
 import { BenefitList } from '../components/purchase/BenefitList';
 import { FeaturePreview } from '../components/purchase/FeaturePreview';
@@ -13,6 +14,7 @@ import { useNow } from '../hooks/useNow';
 import { useRouteParams } from '../hooks/useRouteParams';
 import { useSetting } from '../hooks/useSettings';
 import { useUnlockListener } from '../hooks/useUnlockListener';
+import { spacing } from '../theme';
 
 export function PurchaseScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,18 +29,13 @@ export function PurchaseScreen(): ReactElement {
 
   return (
     <HeroScreen
-      title=""
+      title={isUnlocked ? 'Danke für deinen Kauf' : 'Einmal kaufen, kein Abo'}
       left="close"
       image={SCENES.purchase}
       hero={
-        isUnlocked ? (
-          <HeroTitle
-            title="Alles freigeschaltet"
-            subtitle="Danke. Dein Kauf gilt für jedes Jahr."
-          />
-        ) : (
-          <HeroTitle title={title} subtitle="Einmal kaufen, jedes Jahr nutzen" />
-        )
+        <View style={styles.hero}>
+          <HeroTitle title={isUnlocked ? 'Alles freigeschaltet' : title} />
+        </View>
       }
       footer={
         isUnlocked ? (
@@ -59,3 +56,8 @@ export function PurchaseScreen(): ReactElement {
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the title clear of the scene's treetops.
+  hero: { marginTop: -spacing.md, marginBottom: spacing.xl },
+});

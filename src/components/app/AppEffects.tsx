@@ -2,6 +2,7 @@ import { usePurchaseUpdates } from '../../hooks/usePurchaseUpdates';
 import { useReminderReconciliation } from '../../hooks/useReminderReconciliation';
 import { useReminderTaps } from '../../hooks/useReminderTaps';
 import { useStoreLifecycle } from '../../hooks/useStoreLifecycle';
+import { useTemporaryFileCleanup } from '../../hooks/useTemporaryFileCleanup';
 import { useWidgetUpdates } from '../../hooks/useWidgetUpdates';
 
 /** Runs what belongs to no screen. It renders nothing, so its updates re-render nothing else. */
@@ -11,5 +12,6 @@ export function AppEffects(): null {
   useReminderReconciliation();
   useReminderTaps();
   useWidgetUpdates();
+  useTemporaryFileCleanup();
   return null;
 }

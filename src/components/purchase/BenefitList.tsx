@@ -15,7 +15,7 @@ export function BenefitList({ firstId }: { firstId: BenefitId }): ReactElement {
     ...BENEFITS.filter(({ id }) => id !== firstId),
   ];
   return (
-    <ListGroup title="Ein Kauf, alles dabei">
+    <ListGroup title="Ein Kauf für alle Jahre">
       {benefits.map(({ id, title, text }) => (
         <ListRow key={id} icon={BENEFIT_ICONS[id]} label={title} detail={text} />
       ))}

@@ -7,6 +7,7 @@ import { getNightFacts } from '../../domain/nightFacts';
 import { NIGHT_NUMBERS } from '../../domain/season';
 import { useCurrentCycle } from '../../hooks/useCycles';
 import { spacing } from '../../theme';
+import type { MonthName } from '../../types/content';
 import type { Cycle } from '../../types/cycle';
 import type { PaidFeature } from '../../types/purchase';
 import { AppText, Card } from '../common';
@@ -27,13 +28,8 @@ function TileStrip({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function renderFan(renderNight: (night: number) => ReactElement): ReactElement {
-  return <PreviewFan left={renderNight(3)} center={renderNight(12)} right={renderNight(5)} />;
-}
-
 function renderPreview(feature: PaidFeature, cycle: Cycle): ReactElement {
-  const getMonthOf = (night: number): { name: string; oldName: string } =>
-    getNightFacts(cycle, night).monthName;
+  const getMonthOf = (night: number): MonthName => getNightFacts(cycle, night).monthName;
 
   switch (feature) {
     case 'nights':
@@ -54,25 +50,29 @@ function renderPreview(feature: PaidFeature, cycle: Cycle): ReactElement {
         </TileStrip>
       );
     case 'shareCard':
-      return renderFan((night) => (
-        <PreviewTile
-          night={night}
-          overline={formatNight(night)}
-          title={getMonthOf(night).oldName}
-        />
-      ));
+      return (
+        <PreviewFan left={<PreviewTile night={3} />} right={<PreviewTile night={5} />}>
+          <PreviewTile night={2} overline={formatNight(2)} title={getMonthOf(2).oldName} />
+        </PreviewFan>
+      );
     case 'yearReview':
-      return renderFan((night) => <PreviewSheet night={night} title={getMonthOf(night).name} />);
+      return (
+        <PreviewFan left={<PreviewSheet night={1} />} right={<PreviewSheet night={12} />}>
+          <PreviewSheet night={5} title={`Mein Jahr ${cycle.year}`} />
+        </PreviewFan>
+      );
     case 'transition':
       return (
-        <PreviewFan
-          left={<PreviewTile night={1} overline="Von der" title="ersten Nacht" />}
-          center={<PreviewSheet night={8} title="Mein Übergang" />}
-          right={<PreviewTile night={12} overline="bis zur" title="zwölften" />}
-        />
+        <PreviewFan left={<PreviewTile night={1} />} right={<PreviewTile night={12} />}>
+          <PreviewSheet night={5} title="Übergang" />
+        </PreviewFan>
       );
     case 'pdf':
-      return renderFan((night) => <PreviewSheet night={night} title={formatNight(night)} />);
+      return (
+        <PreviewFan left={<PreviewSheet night={2} />} right={<PreviewSheet night={4} />}>
+          <PreviewSheet night={3} title={formatNight(3)} />
+        </PreviewFan>
+      );
   }
 }
 

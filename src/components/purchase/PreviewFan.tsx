@@ -5,17 +5,18 @@ import { PREVIEW_TILE_SIZE } from './PreviewTile';
 
 interface PreviewFanProps {
   left: ReactElement;
-  center: ReactElement;
   right: ReactElement;
+  /** The item in front. It covers part of the others, so only it should carry text. */
+  children: ReactElement;
 }
 
 /** Three tiles or sheets, spread like cards in a hand. */
-export function PreviewFan({ left, center, right }: PreviewFanProps): ReactElement {
+export function PreviewFan({ left, right, children }: PreviewFanProps): ReactElement {
   return (
     <View aria-hidden style={styles.fan}>
       <View style={[styles.item, styles.left]}>{left}</View>
       <View style={[styles.item, styles.right]}>{right}</View>
-      <View style={styles.item}>{center}</View>
+      <View style={styles.item}>{children}</View>
     </View>
   );
 }

@@ -9,13 +9,14 @@ import { PREVIEW_TILE_SIZE } from './PreviewTile';
 
 interface PreviewSheetProps {
   night: number;
-  title: string;
+  /** Without it, the page shows a blank line in its place. */
+  title?: string;
 }
 
 const LINE_WIDTHS: readonly DimensionValue[] = ['100%', '92%', '64%', '100%', '86%', '44%'];
 
 /** A written page in miniature. */
-export function PreviewSheet({ night, title }: PreviewSheetProps): ReactElement {
+export function PreviewSheet({ night, title = ' ' }: PreviewSheetProps): ReactElement {
   return (
     <View style={styles.sheet}>
       <Image source={getNightImages(night).tile} style={styles.image} alt="" />

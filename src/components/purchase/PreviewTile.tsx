@@ -8,8 +8,8 @@ import { AppText } from '../common';
 
 interface PreviewTileProps {
   night: number;
-  overline: string;
-  title: string;
+  overline?: string;
+  title?: string;
 }
 
 export const PREVIEW_TILE_SIZE = { width: 116, height: 152 };

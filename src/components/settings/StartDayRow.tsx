@@ -59,7 +59,7 @@ export function StartDayRow(): ReactElement {
       <ListRow
         icon="calendar-outline"
         label={LABEL}
-        detail={isEditable ? startDate : `${startDate} · steht seit der ersten Nacht fest`}
+        detail={isEditable ? startDate : `${startDate} · steht jetzt fest`}
         onPress={isEditable ? () => setIsDialogOpen(true) : undefined}
       />
       {isEditable && isDialogOpen && <StartDayDialog onClose={() => setIsDialogOpen(false)} />}

@@ -27,7 +27,7 @@ export function ThemeRow(): ReactElement {
       {isDialogOpen && (
         <ChoiceDialog
           title={LABEL}
-          message="Bei Kerzenlicht blendet das dunkle weniger."
+          message="Dunkel blendet bei Kerzenlicht weniger."
           onClose={() => setIsDialogOpen(false)}
         >
           <RadioGroup

@@ -5,17 +5,26 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/AppShell';
 import { AppContext } from './src/contexts/AppContext';
+import { AppLockProvider } from './src/contexts/AppLockContext';
 import type { Services } from './src/services/services';
+import { createAppLockStore } from './src/stores/appLockStore';
 import { createStores } from './src/stores/createStores';
+import { trackSystemDialogs } from './src/stores/trackSystemDialogs';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const [dependencies] = useState(() => ({ services, stores: createStores(services) }));
+  const [dependencies] = useState(() => {
+    const stores = createStores(services);
+    const appLock = createAppLockStore(services, stores);
+    return { stores, appLock, services: trackSystemDialogs(services, appLock.getState()) };
+  });
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppContext value={dependencies}>
-            <AppShell />
+            <AppLockProvider store={dependencies.appLock}>
+              <AppShell />
+            </AppLockProvider>
           </AppContext>
         </KeyboardProvider>
       </SafeAreaProvider>

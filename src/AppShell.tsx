@@ -4,7 +4,10 @@ import { AppEffects } from './components/app/AppEffects';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ErrorView } from './components/app/ErrorView';
 import { SaveFailureNotice } from './components/app/SaveFailureNotice';
+import { UnreadableDataToast } from './components/backup/UnreadableDataToast';
 import { ToastHost } from './components/common';
+import { AppLockEffects } from './components/lock/AppLockEffects';
+import { LockGate } from './components/lock/LockGate';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { useColorSchemeSetting } from './hooks/useColorSchemeSetting';
 import { useStartup } from './hooks/useStartup';
@@ -26,14 +29,18 @@ export function AppShell(): ReactElement {
           />
         )}
         {status === 'ready' && (
-          <ErrorBoundary>
-            <RootNavigator>
-              <AppEffects />
-            </RootNavigator>
-          </ErrorBoundary>
+          <LockGate>
+            <ErrorBoundary>
+              <RootNavigator>
+                <AppEffects />
+              </RootNavigator>
+            </ErrorBoundary>
+            <SaveFailureNotice />
+            <ToastHost />
+            <UnreadableDataToast />
+            <AppLockEffects />
+          </LockGate>
         )}
-        <SaveFailureNotice />
-        <ToastHost />
       </View>
     </ThemeProvider>
   );

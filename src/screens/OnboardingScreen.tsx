@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { UnreadableDataNotice } from '../components/backup/UnreadableDataNotice';
 import { AppText, Button, Card, HeroScreen, HeroTitle, IconButton } from '../components/common';
 import { NightOneMonthChoice } from '../components/cycle/NightOneMonthChoice';
 import { StartDayChoice } from '../components/cycle/StartDayChoice';
@@ -16,10 +18,12 @@ import type { Cycle } from '../types/cycle';
 const STEP_TITLES = ['Zwölfnacht', 'Dein erster Abend', 'Dein erster Monat'];
 
 export function OnboardingScreen(): ReactElement {
+  const navigation = useNavigation();
   const { cycles } = useStores();
   const now = useNow();
   // Someone who has deleted the current cycle knows the stance already.
-  const [step, setStep] = useState(() => (cycles.getState().cycles.length > 0 ? 2 : 1));
+  const [initialStep] = useState(() => (cycles.getState().cycles.length > 0 ? 2 : 1));
+  const [step, setStep] = useState(initialStep);
   const [startDay, setStartDay] = useState(() => getDefaultStartDay(now));
   const [nightOneMonth, setNightOneMonth] = useState<Cycle['nightOneMonth']>('jan');
   const year = getSeasonYear(now);
@@ -53,9 +57,17 @@ export function OnboardingScreen(): ReactElement {
         <>
           <StepDots step={step} stepCount={STEP_TITLES.length} />
           <Button label={isLastStep ? 'Beginnen' : 'Weiter'} onPress={handleContinue} />
+          {step <= initialStep && (
+            <Button
+              label="Sicherung einspielen"
+              variant="plain"
+              onPress={() => navigation.navigate('Restore')}
+            />
+          )}
         </>
       }
     >
+      {step <= initialStep && <UnreadableDataNotice />}
       {step === 1 && <StanceCard />}
       {step === 2 && (
         <Card>

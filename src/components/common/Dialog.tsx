@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fixedColors, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { LockableModal } from './LockableModal';
 
 interface DialogProps {
   title: string;
@@ -19,13 +20,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
+    <LockableModal animationType={isMotionReduced ? 'none' : 'fade'} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -40,7 +35,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </LockableModal>
   );
 }
 

@@ -4,13 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
 import { sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LockableModal } from './LockableModal';
 
 interface SheetProps {
   title: string;
@@ -32,7 +33,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+    <LockableModal onDismiss={onDismiss}>
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onDismiss}>
         <BottomSheet
           // The default makes the sheet one element, which hides its content from VoiceOver.
@@ -61,7 +62,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </LockableModal>
   );
 }
 

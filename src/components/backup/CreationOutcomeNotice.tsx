@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { CreationOutcome } from '../../hooks/useBackupCreation';
+import { Notice } from '../common';
+import { formatIncompleteness } from './backupTexts';
+
+const FAILURE_TEXTS = {
+  writeFailed:
+    'Die Sicherung ließ sich nicht schreiben. Deine Daten sind unverändert. Prüfe den freien Speicher und versuche es erneut.',
+  shareFailed:
+    'Die Sicherung ließ sich nicht weitergeben. Deine Daten sind unverändert. Versuche es erneut.',
+  yearTooLarge:
+    'Dieses Jahr ist zu groß für eine Sicherung. Deine Texte kannst du im Archiv als Text exportieren.',
+};
+
+export function CreationOutcomeNotice({ outcome }: { outcome: CreationOutcome }): ReactElement {
+  if (outcome.status === 'cancelled') {
+    return (
+      <Notice icon="close-circle-outline" text="Abgebrochen. Es ist keine Datei entstanden." />
+    );
+  }
+  if (outcome.status !== 'shared') {
+    return <Notice icon="alert-circle-outline" tone="error" text={FAILURE_TEXTS[outcome.status]} />;
+  }
+  const incompleteness = formatIncompleteness(outcome.manifest);
+  if (incompleteness)
+    return <Notice icon="alert-circle-outline" tone="error" text={incompleteness} />;
+  return (
+    <Notice
+      icon="checkmark-circle-outline"
+      text="Die Sicherung ist erstellt. Sieh kurz nach, ob sie am gewählten Ort angekommen ist."
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { BackupSummaryCard } from '../components/backup/BackupSummaryCard';
+import {
+  formatBackupDate,
+  formatIncompleteness,
+  RESTORE_FAILURE_TEXTS,
+} from '../components/backup/backupTexts';
+import { PageIntro } from '../components/backup/PageIntro';
+import { TaskProgress } from '../components/backup/TaskProgress';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  type ScrollContentRef,
+} from '../components/common';
+import { ILLUSTRATIONS } from '../content/images';
+import { countMissingPhotos } from '../export/backup/format';
+import type { Backup } from '../export/backup/readBackup';
+import { useRestore } from '../hooks/useRestore';
+
+function getIntro(backup: Backup | null, isRestored: boolean): { title: string; text: string } {
+  if (!backup) {
+    return {
+      title: 'Hol deine Nächte zurück',
+      text: 'Wähle die ZIP-Datei deiner Sicherung. Du siehst zuerst, was sie enthält.',
+    };
+  }
+  const { createdAt, year } = backup.manifest;
+  const yearText = year === null ? '' : ` Sie enthält nur das Jahr ${year}.`;
+  return {
+    title: isRestored ? 'Die Sicherung ist eingespielt' : 'Die Sicherung ist geprüft',
+    text: `Erstellt am ${formatBackupDate(createdAt)}.${yearText}`,
+  };
+}
+
+export function RestoreScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { percent, backup, failure, isRestored, pickBackup, restore, cancel } = useRestore();
+  const incompleteness = backup && formatIncompleteness(backup.manifest);
+  const scrollRef = useRef<ScrollContentRef>(null);
+
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [backup, failure, isRestored]);
+
+  function renderFooter(): ReactElement {
+    if (percent !== null) {
+      return <TaskProgress label="Sicherung wird gelesen" percent={percent} onCancel={cancel} />;
+    }
+    if (!backup)
+      return <Button label="Datei wählen" icon="folder-open-outline" onPress={pickBackup} />;
+    return (
+      <>
+        {isRestored ? (
+          <Button label="Fertig" onPress={() => navigation.goBack()} />
+        ) : (
+          <Button label="Jetzt einspielen" onPress={() => restore(backup)} />
+        )}
+        <Button label="Andere Datei wählen" variant="plain" onPress={pickBackup} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title="Sicherung einspielen" scrollRef={scrollRef} footer={renderFooter()}>
+      <PageIntro illustration={ILLUSTRATIONS.archive} {...getIntro(backup, isRestored)} />
+      {failure && (
+        <Notice
+          icon="alert-circle-outline"
+          tone={failure === 'cancelled' ? 'primary' : 'error'}
+          text={`${RESTORE_FAILURE_TEXTS[failure]} Deine Daten sind unverändert.`}
+        />
+      )}
+      {incompleteness && <Notice icon="alert-circle-outline" tone="accent" text={incompleteness} />}
+      {backup && (
+        <BackupSummaryCard
+          caption="Das ist enthalten"
+          data={backup.data}
+          missingPhotoCount={countMissingPhotos(backup.manifest)}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          icon="add-outline"
+          label="Ergänzt, was fehlt"
+          detail="Deine Einträge auf diesem Telefon bleiben."
+        />
+        <ListRow
+          icon="copy-outline"
+          label="Der neuere Text gilt"
+          detail="Die frühere Fassung findest du im Journal."
+        />
+        <ListRow
+          icon="mail-outline"
+          label="Versiegelt bleibt versiegelt"
+          detail="Für die Wünsche eines Jahres gilt der Stand, der weiter ist."
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -29,6 +29,13 @@ export const SHOTS: Shot[] = [
     options,
     prepare: (page) => pressButton(page, 'Erscheinungsbild'),
   },
+  { name: 'settings-offer', route: '/', options: { ...options, scenario: 'sealed' } },
+  {
+    name: 'settings-offer-denied',
+    route: '/',
+    options: { ...options, scenario: 'sealed', notificationPermission: 'denied' },
+    prepare: (page) => pressButton(page, 'Erinnere mich'),
+  },
   { name: 'settings-all', route, options, height: 1500 },
   {
     name: 'settings-unlocked',

@@ -13,13 +13,18 @@ interface PreviewSheetProps {
   title?: string;
 }
 
-const LINE_WIDTHS: readonly DimensionValue[] = ['100%', '92%', '64%', '100%', '86%', '44%'];
+const LINE_WIDTHS: readonly DimensionValue[] = ['100%', '92%', '64%', '100%', '44%'];
 
 /** A written page in miniature. */
 export function PreviewSheet({ night, title = ' ' }: PreviewSheetProps): ReactElement {
   return (
     <View style={styles.sheet}>
-      <Image source={getNightImages(night).tile} style={styles.image} alt="" />
+      <Image
+        source={getNightImages(night).tile}
+        contentPosition={{ top: '35%' }}
+        style={styles.image}
+        alt=""
+      />
       <ThemeProvider scheme="light">
         <AppText variant="tileTitle" numberOfLines={1} allowFontScaling={false}>
           {title}
@@ -41,6 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     backgroundColor: fixedColors.paperFibre,
   },
-  image: { height: 58, borderRadius: 2 },
+  image: { height: 68, borderRadius: 2 },
   line: { height: 2, borderRadius: 1, backgroundColor: fixedColors.paperShade },
 });

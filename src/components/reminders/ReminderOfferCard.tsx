@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getComingNight } from '../../domain/season';
 import { useCurrentCycle } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
-import { spacing } from '../../theme';
-import { AppText, Button, Card, CardCaption } from '../common';
+import { AppText, Button, ButtonRow, Card, CardCaption } from '../common';
 import { PermissionNotice } from './PermissionNotice';
 
 /** Offers both reminders once, after sealing. Only accepting shows the system's prompt. */
@@ -47,20 +45,10 @@ export function ReminderOfferCard(): ReactElement | null {
         Nächten.
       </AppText>
       {isBlocked && <PermissionNotice />}
-      <View style={styles.buttons}>
-        <Button
-          label="Nein, danke"
-          variant="secondary"
-          onPress={handleDecline}
-          style={styles.button}
-        />
-        <Button label="Erinnere mich" onPress={() => void handleAccept()} style={styles.button} />
-      </View>
+      <ButtonRow>
+        <Button label="Nein, danke" variant="secondary" onPress={handleDecline} />
+        <Button label="Erinnere mich" onPress={() => void handleAccept()} />
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

@@ -7,7 +7,7 @@ export function ReminderSettingsGroup(): ReactElement {
   const { remind9, remind18, isBlocked, changeReminders } = useReminderSettings();
   return (
     <>
-      <ListGroup title="Erinnerungen" footnote="Nur während deiner zwölf Nächte, sonst nie.">
+      <ListGroup title="Erinnerungen" footnote="Nur während deiner zwölf Nächte.">
         <SwitchRow
           icon="moon-outline"
           label="Abends um 18:00"

@@ -22,7 +22,7 @@ export function NightOneMonthRow(): ReactElement {
       {isDialogOpen && (
         <ChoiceDialog
           title={LABEL}
-          message="Deine Antworten bleiben bei ihrer Nacht, deine Monatsnotizen bei ihrem Monat."
+          message="Antworten bleiben bei ihrer Nacht, Notizen bei ihrem Monat."
           onClose={() => setIsDialogOpen(false)}
         >
           <NightOneMonthChoice value={cycle.nightOneMonth} onChange={setNightOneMonth} />

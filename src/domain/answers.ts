@@ -1,12 +1,11 @@
 import { getChapter } from '../content/chapters';
-import type { Question } from '../types/content';
 import type { Cycle } from '../types/cycle';
 import { getAnswer } from './nightEntries';
 import { NIGHT_NUMBERS } from './season';
 import { isBlank } from './text';
 
 export interface AnsweredQuestion {
-  question: Question;
+  question: string;
   answer: string;
 }
 
@@ -18,7 +17,7 @@ export interface EarlierAnswer {
 /** The questions of `night` with a non-blank answer, in the chapter's order. */
 export function listAnsweredQuestions(cycle: Cycle, night: number): AnsweredQuestion[] {
   return getChapter(night)
-    .questions.map((question) => ({ question, answer: getAnswer(cycle, night, question.id) }))
+    .questions.map(({ id, text }) => ({ question: text, answer: getAnswer(cycle, night, id) }))
     .filter(({ answer }) => !isBlank(answer));
 }
 

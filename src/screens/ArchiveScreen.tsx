@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CycleCard } from '../components/archive/CycleCard';
 import { EmptyState, ListGroup, LoadingState, Screen } from '../components/common';
@@ -5,8 +7,10 @@ import { ExportAllRow } from '../components/export/ExportAllRow';
 import { NextCycleCard } from '../components/review/NextCycleCard';
 import { ILLUSTRATIONS } from '../content/images';
 import { useAllCycles } from '../hooks/useCycles';
+import type { RootStackParamList } from '../navigation/types';
 
 export function ArchiveScreen(): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const cycles = useAllCycles();
   if (!cycles) {
     return (
@@ -25,7 +29,11 @@ export function ArchiveScreen(): ReactElement {
         <EmptyState
           illustration={ILLUSTRATIONS.archive}
           title="Hier sammeln sich deine Winter"
-          text="Schreib deine ersten Rauhnächte. Sobald du die nächsten beginnst, werden sie hier aufbewahrt."
+          text="Sobald du neue Rauhnächte beginnst, bleiben die vorigen hier aufbewahrt, mit allem, was du schreibst."
+          action={{
+            label: 'Zu den Nächten',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Nights' }),
+          }}
         />
       )}
       <ListGroup>

@@ -23,24 +23,16 @@ export function CycleCard({ cycle }: { cycle: Cycle }): ReactElement {
       accessibilityHint={`${isCurrent ? 'Aktuell' : 'Archiviert'}, ${answerLabel}`}
       onPress={() => navigation.navigate('Cycle', { year })}
     >
-      <BannerCard
-        night={getCoverNight(year)}
-        overline="Rauhnächte"
-        title={formatSeason(year)}
-        accessory={
-          isCurrent && (
-            <View>
-              <Badge label="Aktuell" tone="accent" />
-            </View>
-          )
-        }
-      >
+      <BannerCard night={getCoverNight(year)} overline="Rauhnächte" title={formatSeason(year)}>
         <View style={styles.row}>
           <View style={styles.texts}>
             <AppText>{formatCycleDates(cycle)}</AppText>
-            <AppText variant="label" color="textSecondary">
-              {answerLabel}
-            </AppText>
+            <View style={styles.details}>
+              <AppText variant="label" color="textSecondary">
+                {answerLabel}
+              </AppText>
+              {isCurrent && <Badge label="Aktuell" />}
+            </View>
           </View>
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
@@ -51,5 +43,6 @@ export function CycleCard({ cycle }: { cycle: Cycle }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -spacing.xs },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -10,6 +10,7 @@ import { ArchivedDrafts } from './ArchivedDrafts';
 import { CycleReadingGroup } from './CycleReadingGroup';
 import { DeleteCycleDialog } from './DeleteCycleDialog';
 import { getCoverNight } from './getCoverNight';
+import { NightStrip } from './NightStrip';
 
 export function CyclePage({ cycle }: { cycle: Cycle }): ReactElement {
   const entries = useSeasonEntries(cycle.year);
@@ -27,6 +28,7 @@ export function CyclePage({ cycle }: { cycle: Cycle }): ReactElement {
           <LoadingState />
         </Card>
       )}
+      <NightStrip cycle={cycle} />
       <CycleReadingGroup cycle={cycle} />
       <CycleExportGroup cycle={cycle} />
       <ArchivedDrafts cycle={cycle} />

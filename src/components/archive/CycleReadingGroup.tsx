@@ -10,11 +10,11 @@ export function CycleReadingGroup({ cycle }: { cycle: Cycle }): ReactElement {
   const unlocked = useSetting('unlocked');
   const { year } = cycle;
   return (
-    <ListGroup title="Lesen">
+    <ListGroup>
       <ListRow
         icon="moon-outline"
-        label="Die zwölf Nächte"
-        detail="Themen, Antworten und Einträge"
+        label="Rückblick"
+        detail="Deine Worte aus zwölf Nächten"
         onPress={() => navigation.navigate('Review', { year })}
       />
       {cycle.wishes.status === 'sealed' && (

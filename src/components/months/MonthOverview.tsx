@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getChapter } from '../../content/chapters';
-import { listCycleMonths } from '../../domain/cycleMonths';
+import { findCycleMonth, listCycleMonths } from '../../domain/cycleMonths';
 import { formatMonthKey, formatNight, formatSeason, getMonthName } from '../../domain/format';
 import { useCurrentMonthKey } from '../../hooks/useCurrentMonthKey';
 import { useSetting } from '../../hooks/useSettings';
 import type { Cycle } from '../../types/cycle';
 import { Icon, ListGroup, ListRow, PurchaseHint, Screen } from '../common';
+import { CurrentMonthCard } from '../review/CurrentMonthCard';
 import { ThumbnailRow } from '../review/ThumbnailRow';
 
 export function MonthOverview({ cycle }: { cycle: Cycle }): ReactElement {
@@ -14,12 +15,16 @@ export function MonthOverview({ cycle }: { cycle: Cycle }): ReactElement {
   const unlocked = useSetting('unlocked');
   const currentMonthKey = useCurrentMonthKey();
   const { year } = cycle;
+  // From October on, the current month can belong to the previous cycle.
+  const showsCurrentMonthCard =
+    cycle.archivedAt === null && !findCycleMonth(cycle, currentMonthKey);
   return (
     <Screen title="Monatsseiten">
+      {showsCurrentMonthCard && <CurrentMonthCard />}
       {!unlocked && (
         <PurchaseHint
           feature="months"
-          text="Jede Nacht steht für einen Monat. Auf seiner Seite kehren deine Antworten zurück, neben deinem Journal und einer Notiz."
+          text="Jede Nacht steht für einen Monat. Auf seiner Seite kehren deine Worte zurück."
         />
       )}
       <ListGroup title={`Rauhnächte ${formatSeason(year)}`}>

@@ -63,14 +63,14 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
         ) : (
           <LockedFeatureCard
             feature="months"
-            title={`Im ${name} kehren deine Worte zurück`}
+            title={`Deine Seite für den ${name}`}
             contents={[
               {
                 icon: 'moon-outline',
-                text: `Deine Antworten aus der Nacht zum Thema „${getChapter(night).theme}“`,
+                text: `Deine Antworten zu „${getChapter(night).theme}“`,
               },
-              { icon: 'book-outline', text: `Dein Journal aus dem ${name}, an einem Ort` },
-              { icon: 'create-outline', text: 'Eine Notiz dazu, was daraus geworden ist' },
+              { icon: 'book-outline', text: `Dein Journal aus dem ${name}` },
+              { icon: 'create-outline', text: 'Deine Notiz zum Monat' },
             ]}
           />
         )}

@@ -3,9 +3,11 @@ import { SCENES } from '../../content/images';
 import { useTheme } from '../../contexts/ThemeContext';
 import { listCycleMonths } from '../../domain/cycleMonths';
 import { formatSeason } from '../../domain/format';
+import { isBlank } from '../../domain/text';
 import { useSetting } from '../../hooks/useSettings';
 import type { Cycle } from '../../types/cycle';
 import { HeroScreen, HeroTitle } from '../common';
+import { TransitionCard } from '../night/TransitionCard';
 import { LockedFeatureCard } from './LockedFeatureCard';
 import { MonthNote } from './MonthNote';
 import { MonthReview } from './MonthReview';
@@ -19,6 +21,7 @@ const CONTENTS = [
 export function YearReview({ cycle }: { cycle: Cycle }): ReactElement {
   const { scheme } = useTheme();
   const unlocked = useSetting('unlocked');
+  const hasTransition = !isBlank(cycle.transition?.text ?? '');
   return (
     <HeroScreen
       title="Jahresrückblick"
@@ -38,6 +41,7 @@ export function YearReview({ cycle }: { cycle: Cycle }): ReactElement {
           contents={CONTENTS}
         />
       )}
+      {(unlocked || hasTransition) && <TransitionCard cycle={cycle} />}
       {listCycleMonths(cycle).map((cycleMonth) =>
         unlocked ? (
           <MonthReview key={cycleMonth.month} cycle={cycle} cycleMonth={cycleMonth} />

@@ -13,7 +13,7 @@ export function AnswerList({
   return (
     <View style={styles.list}>
       {answers.map(({ question, answer }) => (
-        <ReadingBlock key={question.id} caption={question.text} text={answer} />
+        <ReadingBlock key={question} caption={question} text={answer} />
       ))}
     </View>
   );

@@ -21,20 +21,26 @@ export function CycleSummaryCard({ cycle, entryCount }: CycleSummaryCardProps): 
   return (
     <Card>
       <CardCaption icon="moon-outline" label={formatCycleDates(cycle)} />
-      <View
-        accessible
-        aria-label={statistics.map(({ count, noun }) => `${count} ${noun}`).join(', ')}
-        style={styles.statistics}
-      >
-        {statistics.map(({ count, noun }) => (
-          <View key={noun} style={styles.statistic}>
-            <AppText variant="numeral">{count}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {noun}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {statistics.every(({ count }) => count === 0) ? (
+        <AppText color="textSecondary" centered>
+          Hier sammelt sich, was du in den zwölf Nächten schreibst.
+        </AppText>
+      ) : (
+        <View
+          accessible
+          aria-label={statistics.map(({ count, noun }) => `${count} ${noun}`).join(', ')}
+          style={styles.statistics}
+        >
+          {statistics.map(({ count, noun }) => (
+            <View key={noun} style={styles.statistic}>
+              <AppText variant="numeral">{count}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {noun}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

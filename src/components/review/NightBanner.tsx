@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getNightImages } from '../../content/images';
 import { ThemeProvider } from '../../contexts/ThemeContext';
-import { getColors, spacing } from '../../theme';
+import { darkColors, fixedColors, spacing } from '../../theme';
 import { AppText } from '../common';
 
 export interface NightBannerProps {
@@ -31,6 +32,7 @@ export function NightBanner({
         style={StyleSheet.absoluteFill}
         alt=""
       />
+      <LinearGradient colors={[fixedColors.scrim, fixedColors.scrimClear]} style={styles.scrim} />
       <ThemeProvider scheme="dark">
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -50,7 +52,8 @@ export function NightBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { overflow: 'hidden', backgroundColor: getColors('dark').background },
+  banner: { overflow: 'hidden', backgroundColor: darkColors.background },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%', opacity: 0.7 },
   header: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingBottom: 0 },
   titles: { flex: 1 },
   motifSpace: { aspectRatio: 2.1 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getNightEntry } from '../../domain/nightEntries';
-import { findRelease } from '../../domain/wishes';
+import { listCompletedSteps } from '../../export/exportContent';
 import { spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { Badge } from '../common';
@@ -11,24 +10,14 @@ interface NightCheckoffsProps {
   night: number;
 }
 
-/** What the user has done in a night. What is not done is left out, so that nothing reproaches. */
+/** What the user has done in a night, in the words of the printed night sheet. */
 export function NightCheckoffs({ cycle, night }: NightCheckoffsProps): ReactElement | null {
-  const { ritualDone, taskDone, closedAt, closedLate } = getNightEntry(cycle, night);
-  const checkoffs = [
-    { label: 'Ritual', isDone: ritualDone },
-    { label: 'Tagesaufgabe', isDone: taskDone },
-    { label: 'Wunsch losgelassen', isDone: findRelease(cycle, night) !== undefined },
-    { label: closedLate ? 'Nachgeholt' : 'Abgeschlossen', isDone: closedAt !== null },
-  ].filter(({ isDone }) => isDone);
-  if (checkoffs.length === 0) return null;
+  const steps = listCompletedSteps(cycle, night);
+  if (steps.length === 0) return null;
   return (
-    <View
-      accessible
-      aria-label={`Getan: ${checkoffs.map(({ label }) => label).join(', ')}`}
-      style={styles.badges}
-    >
-      {checkoffs.map(({ label }) => (
-        <Badge key={label} label={label} icon="checkmark" />
+    <View style={styles.badges}>
+      {steps.map((step) => (
+        <Badge key={step} label={step} icon="checkmark" />
       ))}
     </View>
   );

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getChapter } from '../../content/chapters';
-import { MOON_PHASE_LABELS } from '../../content/labels';
 import { getNightAccess } from '../../domain/access';
 import { listAnsweredQuestions } from '../../domain/answers';
-import { formatFullDate, formatNight } from '../../domain/format';
+import { formatNight } from '../../domain/format';
 import { getNightFacts } from '../../domain/nightFacts';
+import { formatEvening } from '../../export/exportContent';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import { radii } from '../../theme';
 import type { Cycle } from '../../types/cycle';
@@ -27,7 +27,7 @@ interface NightSheetProps {
 export function NightSheet({ cycle, night, onDismiss }: NightSheetProps): ReactElement {
   const navigation = useNavigation();
   const { needsPurchase } = getNightAccess(cycle, night, useAccessContext());
-  const { date, monthName, moonPhase } = getNightFacts(cycle, night);
+  const { monthName, moonPhase } = getNightFacts(cycle, night);
   const answers = listAnsweredQuestions(cycle, night);
 
   const handlePurchase = (): void => {
@@ -45,7 +45,7 @@ export function NightSheet({ cycle, night, onDismiss }: NightSheetProps): ReactE
         style={styles.banner}
       />
       <AppText variant="caption" color="textSecondary" centered>
-        {`${formatFullDate(date)} · ${MOON_PHASE_LABELS[moonPhase]}`}
+        {formatEvening(cycle, night)}
       </AppText>
       {needsPurchase ? (
         <Notice

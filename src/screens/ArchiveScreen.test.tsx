@@ -1,0 +1,284 @@
+import { screen } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
+import {
+  createDraftCycle,
+  createEmptyCycle,
+  createFilledCycle,
+} from '../../dev/scenarios/sampleCycles';
+import { createFakeServices } from '../../dev/services.fake';
+import { advanceTime, press, readStores, renderApp } from '../../test/renderApp';
+import { addAnswer, createEntry, getFirstQuestion } from '../../test/reviewFixtures';
+import { getChapter } from '../content/chapters';
+import { getItem } from '../domain/arrays';
+import { NIGHT_NUMBERS } from '../domain/season';
+import type { JournalEntry } from '../types/journal';
+
+const OCTOBER = '2027-10-01T00:00';
+const cycle = createEmptyCycle(2027);
+const previousCycle = addAnswer(createEmptyCycle(2026), 1, 'Alte Antwort');
+const getFraction = () => 0.5;
+
+function openPath(
+  path: string,
+  {
+    now = '2027-05-15T12:00',
+    cycles = [cycle, previousCycle],
+    entries = [] as JournalEntry[],
+    unlocked = false,
+    services = createFakeServices(),
+  } = {},
+) {
+  return renderApp({ now, path, services, data: { cycles, entries }, settings: { unlocked } });
+}
+
+describe('archive', () => {
+  test('lists the cycles, newest first', async () => {
+    await openPath('/archive');
+
+    const cards = screen.getAllByRole('button', { name: /^Rauhnächte \d/ });
+    expect(cards).toHaveLength(2);
+    expect(cards[0]).toHaveTextContent(/2026\/27.*Aktuell/);
+  });
+
+  test('shows an invitation while no cycle is archived', async () => {
+    await openPath('/archive', { cycles: [cycle] });
+
+    expect(screen.getByText('Hier sammeln sich deine Winter')).toBeOnTheScreen();
+  });
+
+  test('leads to the answers of an archived cycle without the purchase', async () => {
+    await openPath('/archive');
+
+    await press('Rauhnächte 2025/26');
+    await press('Rückblick');
+
+    expect(screen.getByText('Alte Antwort')).toBeOnTheScreen();
+  });
+
+  test('shows the unsealed drafts of an archived cycle', async () => {
+    await openPath('/archive/2026', { cycles: [cycle, createDraftCycle(2026, 2)] });
+
+    expect(screen.getAllByText(/Testwunsch/)).toHaveLength(2);
+  });
+
+  test('shows no text of sealed wishes', async () => {
+    await openPath('/archive/2026', { cycles: [cycle, createFilledCycle(2026, 2, getFraction)] });
+
+    expect(screen.getByRole('button', { name: 'Der dreizehnte Wunsch' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Testwunsch/)).toBeNull();
+  });
+});
+
+describe('export', () => {
+  test('shares an archived cycle as a .txt file with nights, answers and entries', async () => {
+    const entries = [createEntry('2025-12-25', 'Alter Traum', { night: 1 })];
+    const { sharing } = await openPath('/archive', { entries });
+
+    await press('Rauhnächte 2025/26');
+    await press('Als Text exportieren');
+    await advanceTime(1000);
+
+    const file = getItem(sharing.sharedFiles, 0);
+    expect(file.name).toMatch(/2025-26\.txt$/);
+    expect(strFromU8(file.bytes)).toMatch(/Erste Nacht.*Alte Antwort.*Alter Traum/is);
+  });
+
+  test('puts every answered night into the PDF', async () => {
+    const answeredCycle = NIGHT_NUMBERS.reduce(
+      (answered, night) => addAnswer(answered, night, `Antwort Nr. ${night}.`),
+      cycle,
+    );
+    const { sharing } = await openPath('/archive/2027', {
+      cycles: [answeredCycle],
+      unlocked: true,
+    });
+
+    await press('Als PDF exportieren');
+    await advanceTime(1000);
+
+    const markup = strFromU8(getItem(sharing.sharedFiles, 0).bytes);
+    expect(markup.match(/Antwort Nr\. \d+\./g)).toHaveLength(12);
+  });
+});
+
+describe('twelve-night review', () => {
+  test('says for each empty night that it has no entries', async () => {
+    await openPath('/review?year=2026');
+
+    expect(screen.getAllByText('Noch keine Einträge')).toHaveLength(11);
+  });
+
+  test('shows the entries of the season, with and without a night', async () => {
+    const entries = [
+      createEntry('2026-12-20', 'Eintrag davor'),
+      createEntry('2026-12-21', 'Eintrag ohne Nacht'),
+      createEntry('2026-12-27', 'Eintrag mit Nacht', { night: 3 }),
+    ];
+
+    await openPath('/review', { entries });
+
+    const rows = screen.getAllByTestId('entry-row');
+    expect(rows).toHaveLength(2);
+    expect(rows[0]).toHaveTextContent(/Eintrag mit Nacht/);
+  });
+});
+
+describe('night sheet', () => {
+  test('of night 1 is free and shows the date, the sentence and the checkoffs', async () => {
+    await openPath('/review', { cycles: [createFilledCycle(2027, 1, getFraction)] });
+
+    await press('Nachtblatt');
+
+    expect(screen.getByText(/24\. Dezember 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(`„${getChapter(1).archetype.sentence}“`)).toBeOnTheScreen();
+    expect(screen.getByText('Ritual gemacht')).toBeOnTheScreen();
+  });
+
+  test('of night 2 closes and leads to the purchase', async () => {
+    await openPath('/review', { cycles: [addAnswer(cycle, 2, 'Ja')] });
+    await press('Nachtblatt');
+    expect(screen.queryByRole('button', { name: 'Als PDF teilen' })).toBeNull();
+
+    await press('Freischalten');
+
+    expect(screen.queryByText(/Die Nachtblätter 2 bis 12/)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Kauf wiederherstellen' })).toBeOnTheScreen();
+  });
+
+  test('is shared as a PDF', async () => {
+    const cycles = [addAnswer(cycle, 2, 'Ja')];
+    const { sharing } = await openPath('/review', { cycles, unlocked: true });
+
+    await press('Nachtblatt');
+    await press('Als PDF teilen');
+    await advanceTime(1000);
+
+    expect(strFromU8(getItem(sharing.sharedFiles, 0).bytes)).toContain(getFirstQuestion(2).text);
+  });
+});
+
+describe('next cycle', () => {
+  test('is not offered on 30 September', async () => {
+    await openPath('/archive', { now: '2027-09-30T23:00' });
+
+    expect(screen.queryByRole('button', { name: 'Neue Rauhnächte vorbereiten' })).toBeNull();
+  });
+
+  test('names 1 October when a link opens it earlier', async () => {
+    await openPath('/next-cycle');
+
+    expect(screen.getByText(/ab dem 1. Oktober 2027/)).toBeOnTheScreen();
+  });
+
+  test('starts on 1 October with the chosen settings and archives its predecessor', async () => {
+    const services = await openPath('/archive', { now: OCTOBER, cycles: [cycle] });
+
+    await press('Neue Rauhnächte vorbereiten');
+    await press('25. Dezember', 'radio');
+    await press('März', 'radio');
+    await press('Beginnen');
+    await press('Archivieren und beginnen');
+
+    expect((await readStores(services)).cycles).toMatchObject([
+      { year: 2028, startDay: 25, nightOneMonth: 'mar', archivedAt: null },
+      { year: 2027, archivedAt: expect.any(String) },
+    ]);
+  });
+
+  test('says what becomes read-only', async () => {
+    const cycles = [createFilledCycle(2027, 9, getFraction)];
+    await openPath('/next-cycle', { now: OCTOBER, cycles });
+
+    await press('Beginnen');
+
+    expect(screen.getByText(/aber nicht mehr ändern/)).toBeOnTheScreen();
+    expect(screen.getByText(/3 Wünsche kannst du danach nicht mehr loslassen/)).toBeOnTheScreen();
+  });
+
+  test('changes nothing when the confirmation is cancelled', async () => {
+    const services = await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
+
+    await press('Beginnen');
+    await press('Abbrechen');
+
+    expect((await readStores(services)).cycles).toEqual([cycle]);
+  });
+});
+
+describe('deleting a cycle', () => {
+  /** Two entries with three photos belong to cycle 2026; their neighbours by date do not. */
+  async function openDeleteDialog() {
+    const services = createFakeServices();
+    const { createSamplePhoto } = services.photos;
+    const keptEntries = [
+      createEntry('2026-01-07', 'Danach', { photos: [createSamplePhoto()] }),
+      createEntry('2025-12-20', 'Davor', { photos: [createSamplePhoto()] }),
+    ];
+    const entries = [
+      ...keptEntries,
+      createEntry('2025-12-21', 'Anfang', { photos: [createSamplePhoto(), createSamplePhoto()] }),
+      createEntry('2026-01-06', 'Ende', { photos: [createSamplePhoto()] }),
+    ];
+    await openPath('/archive', { services, entries });
+    await press('Rauhnächte 2025/26');
+    await press('Diese Rauhnächte löschen');
+    return { services, keptEntries };
+  }
+
+  test('counts the answers, entries and photos', async () => {
+    await openDeleteDialog();
+
+    for (const countLabel of ['1 Antwort', '2 Journaleinträge', '3 Fotos']) {
+      expect(screen.getByText(countLabel)).toBeOnTheScreen();
+    }
+  });
+
+  test('removes the cycle and its entries, and keeps all others', async () => {
+    const { services, keptEntries } = await openDeleteDialog();
+
+    await press('Endgültig löschen');
+
+    expect(await readStores(services)).toMatchObject({
+      cycles: [{ year: 2027 }],
+      entries: keptEntries,
+    });
+  });
+
+  test('removes its photo files, and keeps all others', async () => {
+    const { services, keptEntries } = await openDeleteDialog();
+
+    await press('Endgültig löschen');
+
+    const keptPhotoIds = keptEntries.flatMap(({ photos }) => photos.map(({ id }) => id));
+    expect(services.photos.getStoredIds().sort()).toEqual(keptPhotoIds.sort());
+  });
+
+  test('writes the journal months before it removes the cycle', async () => {
+    const { services } = await openDeleteDialog();
+
+    await press('Endgültig löschen');
+
+    expect(services.storage.writes.map(({ key }) => key)).toEqual([
+      expect.stringContaining('journal/'),
+      expect.stringContaining('journal/'),
+      expect.stringMatching(/2026$/),
+    ]);
+  });
+
+  test('changes nothing when it is cancelled', async () => {
+    const { services } = await openDeleteDialog();
+
+    await press('Abbrechen');
+
+    expect(services.storage.writes).toEqual([]);
+  });
+
+  test('leads to the two choices after the current cycle is deleted', async () => {
+    await openPath('/archive/2027');
+
+    await press('Diese Rauhnächte löschen');
+    await press('Endgültig löschen');
+
+    expect(screen.getByText('Dein erster Abend')).toBeOnTheScreen();
+  });
+});

@@ -20,7 +20,19 @@ async function archiveDrafts(page: Page): Promise<void> {
   await openApp(page, '/archive/2027');
 }
 
+async function expandEarlierAnswers(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Vor einem Jahr' }).first().click();
+}
+
 export const SHOTS: Shot[] = [
+  { name: 'review-home', route: '/', options: may },
+  { name: 'review-home-october', route: '/', options: october, height: 1300 },
+  {
+    name: 'review-earlier-answers',
+    route: '/nights/1',
+    options: may,
+    prepare: expandEarlierAnswers,
+  },
   { name: 'review-months', route: '/months', options: may },
   { name: 'review-months-locked', route: '/months', options: locked },
   { name: 'review-month', route: '/months/5', options: may },

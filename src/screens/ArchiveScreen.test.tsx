@@ -13,6 +13,11 @@ import { getItem } from '../domain/arrays';
 import { NIGHT_NUMBERS } from '../domain/season';
 import type { JournalEntry } from '../types/journal';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
 const OCTOBER = '2027-10-01T00:00';
 const cycle = createEmptyCycle(2027);
 const previousCycle = addAnswer(createEmptyCycle(2026), 1, 'Alte Antwort');
@@ -81,6 +86,24 @@ describe('export', () => {
     const file = getItem(sharing.sharedFiles, 0);
     expect(file.name).toMatch(/2025-26\.txt$/);
     expect(strFromU8(file.bytes)).toMatch(/Erste Nacht.*Alte Antwort.*Alter Traum/is);
+  });
+
+  test('follows a purchase, which also makes night 9 readable before its evening', async () => {
+    const cycles = [addAnswer(addAnswer(cycle, 1, 'Antwort Nr. 1.'), 2, 'Antwort Nr. 2.')];
+    const services = await openPath('/archive/2027', { now: '2026-12-26T12:00', cycles });
+    await press('Als PDF exportieren');
+    await press(/^Für .* freischalten$/);
+    await advanceTime(1000);
+    await press('Fertig');
+
+    await press(/^Neunte Nacht/);
+    expect(screen.getByText(getItem(getChapter(9).story.paragraphs, 0))).toBeOnTheScreen();
+    await press('Zurück');
+    await press('Als PDF exportieren');
+    await advanceTime(1000);
+
+    const markup = strFromU8(getItem(services.sharing.sharedFiles, 0).bytes);
+    expect(markup.match(/Antwort Nr\. \d+\./g)).toEqual(['Antwort Nr. 1.', 'Antwort Nr. 2.']);
   });
 
   test('puts every answered night into the PDF', async () => {
@@ -157,6 +180,29 @@ describe('night sheet', () => {
   });
 });
 
+describe('earlier answers', () => {
+  test('are collapsed until the user asks for them', async () => {
+    await openPath('/nights/1');
+    expect(screen.queryByText('Alte Antwort')).toBeNull();
+
+    await press('Vor einem Jahr');
+
+    expect(screen.getByText('Alte Antwort')).toBeOnTheScreen();
+  });
+
+  test('name the distance after a skipped year', async () => {
+    await openPath('/nights/1', { cycles: [cycle, addAnswer(createEmptyCycle(2025), 1, 'Alt')] });
+
+    expect(screen.getByRole('button', { name: 'Vor 2 Jahren' })).toBeOnTheScreen();
+  });
+
+  test('are not offered in the first year', async () => {
+    await openPath('/nights/1?year=2026');
+
+    expect(screen.queryByRole('button', { name: /^Vor / })).toBeNull();
+  });
+});
+
 describe('next cycle', () => {
   test('is not offered on 30 September', async () => {
     await openPath('/archive', { now: '2027-09-30T23:00' });
@@ -183,6 +229,17 @@ describe('next cycle', () => {
       { year: 2028, startDay: 25, nightOneMonth: 'mar', archivedAt: null },
       { year: 2027, archivedAt: expect.any(String) },
     ]);
+  });
+
+  test('leaves each cycle once in the archive', async () => {
+    await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
+    await press('Beginnen');
+    await press('Archivieren und beginnen');
+
+    await press(/Mehr/);
+    await press('Archiv');
+
+    expect(screen.getAllByRole('button', { name: /^Rauhnächte \d/ })).toHaveLength(2);
   });
 
   test('says what becomes read-only', async () => {

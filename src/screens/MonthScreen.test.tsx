@@ -3,6 +3,7 @@ import { createEmptyCycle } from '../../dev/scenarios/sampleCycles';
 import { createFakeServices } from '../../dev/services.fake';
 import { advanceTime, press, readStores, renderApp, typeText } from '../../test/renderApp';
 import { addAnswer, addMonthNote, createEntry } from '../../test/reviewFixtures';
+import { getChapter } from '../content/chapters';
 import { createSequence } from '../domain/arrays';
 import type { Cycle } from '../types/cycle';
 import type { JournalEntry } from '../types/journal';
@@ -159,6 +160,22 @@ describe('without the purchase', () => {
 
     expect(screen.getByText('Gehört zur Freischaltung')).toBeOnTheScreen();
     expect(screen.getByText('Meine Notiz')).toBeOnTheScreen();
+  });
+});
+
+describe('Home in Reflection', () => {
+  test('shows month, night and sentence without the purchase', async () => {
+    await openPath('/', { unlocked: false });
+
+    expect(screen.getByText('Dein Mai 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Fünfte Nacht · Neugier')).toBeOnTheScreen();
+    expect(screen.getByText(`„${getChapter(5).archetype.sentence}“`)).toBeOnTheScreen();
+  });
+
+  test('shows no month that no cycle covers', async () => {
+    await openPath('/', { now: '2027-02-15T12:00', cycles: [marchCycle] });
+
+    expect(screen.queryByRole('button', { name: 'Zur Monatsseite' })).toBeNull();
   });
 });
 

@@ -94,7 +94,6 @@ describe('export', () => {
     await press('Als PDF exportieren');
     await press(/^Für .* freischalten$/);
     await advanceTime(1000);
-    await press('Fertig');
 
     await press(/^Neunte Nacht/);
     expect(screen.getByText(getItem(getChapter(9).story.paragraphs, 0))).toBeOnTheScreen();

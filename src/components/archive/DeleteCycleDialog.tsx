@@ -42,7 +42,7 @@ export function DeleteCycleDialog({
   return (
     <ConfirmDialog
       title={`Rauhnächte ${season} löschen?`}
-      message="Gelöscht werden die Wünsche, die Monatsnotizen, dein Übergang und:"
+      message="Du löschst Wünsche, Monatsnotizen, deinen Übergang und:"
       confirmLabel="Endgültig löschen"
       destructive
       onConfirm={() => void handleDelete()}
@@ -56,10 +56,9 @@ export function DeleteCycleDialog({
         ))}
       </View>
       <AppText variant="label" color="textSecondary">
-        Das Journal vor dem 21. Dezember und nach dem 6. Januar bleibt, ebenso Visionboard und
-        Kartennotizen.
+        Das übrige Journal, Visionboard und Kartennotizen bleiben.
       </AppText>
-      <Button label="Zuerst Sicherung erstellen" variant="secondary" onPress={handleBackup} />
+      <Button label="Zuerst sichern" variant="secondary" onPress={handleBackup} />
     </ConfirmDialog>
   );
 }

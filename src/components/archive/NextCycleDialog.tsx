@@ -31,13 +31,13 @@ export function NextCycleDialog({ cycle, ...dialogProps }: NextCycleDialogProps)
   return (
     <ConfirmDialog
       title={`${formatSeason(cycle.year)} kommt ins Archiv`}
-      message="Deine Nächte, die Wünsche und „Dein Übergang“ kannst du dort lesen und exportieren, aber nicht mehr ändern. Eine Monatsnotiz bleibt bis zum Ende ihres Monats offen."
+      message="Nächte, Wünsche, deinen Übergang und die Notizen vergangener Monate kannst du dort lesen, aber nicht mehr ändern."
       confirmLabel="Archivieren und beginnen"
       {...dialogProps}
     >
       {wishNotice !== null && <Notice icon="mail-outline" tone="accent" text={wishNotice} />}
       <AppText variant="label" color="textSecondary">
-        Journal, Visionboard und Kartennotizen bleiben, wie sie sind. Die Checkliste beginnt neu.
+        Journal, Visionboard und Karten bleiben. Die Checkliste beginnt neu.
       </AppText>
     </ConfirmDialog>
   );

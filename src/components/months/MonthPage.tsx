@@ -51,7 +51,7 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
         />
         <CardCaption
           icon="book-outline"
-          label={`Der Name „${oldName}“`}
+          label="Monatsname"
           accessory={<OriginTag origin={origin} />}
         />
         <AppText variant="story">{meaning}</AppText>

@@ -9,5 +9,5 @@ export function NightThumbnail({ night }: { night: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 64, borderRadius: radii.button },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.button },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, Touchable } from '../common';
 import { NightThumbnail } from './NightThumbnail';
@@ -15,6 +15,10 @@ interface ThumbnailRowProps {
   onPress: () => void;
 }
 
+/** Below this window width per font scale, the longest theme no longer fits beside the image. */
+const MIN_WIDTH_WITH_THUMBNAIL = 320;
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** A list row that leads with a night's image. */
 export function ThumbnailRow({
   night,
@@ -25,14 +29,15 @@ export function ThumbnailRow({
   accessory,
   onPress,
 }: ThumbnailRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable label={`${caption}, ${title}, ${detail}`} onPress={onPress} style={styles.row}>
-      <NightThumbnail night={night} />
+      {width / fontScale >= MIN_WIDTH_WITH_THUMBNAIL && <NightThumbnail night={night} />}
       <View style={styles.texts}>
         <AppText variant="caption" color={isHighlighted ? 'accent' : 'primary'}>
           {caption}
         </AppText>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>{title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {detail}
         </AppText>
@@ -44,5 +49,5 @@ export function ThumbnailRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, marginRight: -spacing.sm },
 });

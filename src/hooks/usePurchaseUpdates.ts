@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 import { useServices } from '../contexts/AppContext';
-import { useAppStateChange } from './useAppStateChange';
+import { useForegroundListener } from './useForegroundListener';
 import { useHaptics } from './useHaptics';
 import { usePurchaseActions } from './usePurchaseActions';
 import { useUnlockListener } from './useUnlockListener';
@@ -18,7 +18,5 @@ export function usePurchaseUpdates(): void {
   });
   useEffect(() => billing.subscribe(unlock), [billing, unlock]);
   useEffect(() => void refreshOwnership(), [refreshOwnership]);
-  useAppStateChange((status) => {
-    if (status === 'active') void refreshOwnership();
-  });
+  useForegroundListener(refreshOwnership);
 }

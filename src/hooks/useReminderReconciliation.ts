@@ -4,7 +4,7 @@ import { useServices, useStores } from '../contexts/AppContext';
 import { getReminderSchedule } from '../domain/reminders';
 import { selectCurrentCycle } from '../stores/cycleStore';
 import { createReminderReconciler } from '../stores/reminderReconciler';
-import { useAppStateChange } from './useAppStateChange';
+import { useForegroundListener } from './useForegroundListener';
 import { useSetting } from './useSettings';
 
 /** Reconciles on start, on foreground, and when a toggle or the cycle's dates change. */
@@ -29,7 +29,5 @@ export function useReminderReconciliation(): void {
     () => void reconcileReminders(),
     [reconcileReminders, remind9, remind18, year, startDay],
   );
-  useAppStateChange((status) => {
-    if (status === 'active') void reconcileReminders();
-  });
+  useForegroundListener(reconcileReminders);
 }

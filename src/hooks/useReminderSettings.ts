@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../contexts/AppContext';
 import type { ReminderChoices } from '../domain/reminders';
 import type { NotificationPermission } from '../services/notifications';
-import { useAppStateChange } from './useAppStateChange';
+import { useForegroundListener } from './useForegroundListener';
 import { useSetting, useUpdateSettings } from './useSettings';
 
 interface ReminderSettings extends ReminderChoices {
@@ -24,9 +24,7 @@ export function useReminderSettings(): ReminderSettings {
     notifications.getPermission().then(setPermission, () => setPermission(null));
   }, [notifications]);
   useEffect(refreshPermission, [refreshPermission]);
-  useAppStateChange((status) => {
-    if (status === 'active') refreshPermission();
-  });
+  useForegroundListener(refreshPermission);
 
   async function requestPermission(): Promise<boolean> {
     const result = await notifications.requestPermission().catch(() => 'denied' as const);

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices, useStores } from '../contexts/AppContext';
 import { getWidgetTimeline } from '../domain/widgetTimeline';
 import { type CycleStoreState, selectCurrentCycle } from '../stores/cycleStore';
-import { useAppStateChange } from './useAppStateChange';
+import { useForegroundListener } from './useForegroundListener';
 
 /** Changes with the fields that `getWidgetTimeline` reads, and so not when text is saved. */
 function selectWidgetKey(state: CycleStoreState): string | null {
@@ -27,7 +27,5 @@ export function useWidgetUpdates(): void {
   }, [clock, cycles, widget]);
 
   useEffect(updateWidget, [updateWidget, widgetKey]);
-  useAppStateChange((status) => {
-    if (status === 'active') updateWidget();
-  });
+  useForegroundListener(updateWidget);
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DataSettingsGroup } from '../components/backup/DataSettingsGroup';
 import { ListGroup, ListRow, Screen } from '../components/common';
 import { ReminderSettingsGroup } from '../components/reminders/ReminderSettingsGroup';
 import { HapticsRow } from '../components/settings/HapticsRow';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
         <HapticsRow />
       </ListGroup>
       <PurchaseSettingsGroup />
+      <DataSettingsGroup />
       <ListGroup title="Privatsphäre">
         <ListRow
           icon="shield-checkmark-outline"

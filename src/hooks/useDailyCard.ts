@@ -6,7 +6,7 @@ import { useSetting, useUpdateSettings } from './useSettings';
 interface DailyCard {
   /** Null until the card of `date` is turned. */
   card: QuestionCard | null;
-  turnCard(): void;
+  turnCard(): QuestionCard;
 }
 
 export function useDailyCard(date: string): DailyCard {
@@ -16,10 +16,10 @@ export function useDailyCard(date: string): DailyCard {
   const updateSettings = useUpdateSettings();
   return {
     card: seed !== null && turnedOn === date ? getDailyCard(seed, date) : null,
-    turnCard: () =>
-      updateSettings({
-        cardSeed: seed ?? createCardSeed(random.getFraction()),
-        cardTurnedOn: date,
-      }),
+    turnCard() {
+      const cardSeed = seed ?? createCardSeed(random.getFraction());
+      updateSettings({ cardSeed, cardTurnedOn: date });
+      return getDailyCard(cardSeed, date);
+    },
   };
 }

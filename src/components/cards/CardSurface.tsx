@@ -6,25 +6,23 @@ import { darkColors, radii, shadows, sizes, spacing } from '../../theme';
 
 interface CardSurfaceProps {
   image: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 const MAX_WIDTH = 298;
 const ASPECT_RATIO = 5 / 7;
-const FRAME_INSET = 10;
 
 /** Leaves room for a button on either side of the card. */
 export function useCardWidth(): number {
   return Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * sizes.touchTarget);
 }
 
-/** One side of a card: its image within a gold frame. It grows with large text. */
+/** One side of a card. It grows with large text. */
 export function CardSurface({ image, children }: CardSurfaceProps): ReactElement {
   const width = useCardWidth();
   return (
     <View style={[styles.card, { width, minHeight: width / ASPECT_RATIO }]}>
       <Image source={image} style={styles.image} alt="" />
-      <View style={styles.frame} />
       <ThemeProvider scheme="dark">{children}</ThemeProvider>
     </View>
   );
@@ -38,12 +36,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   image: { position: 'absolute', inset: 0, borderRadius: radii.card },
-  frame: {
-    position: 'absolute',
-    inset: FRAME_INSET,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: darkColors.accent,
-    opacity: 0.6,
-  },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { formatWeekdayAndDay } from '../../domain/format';
 import { useDailyCard } from '../../hooks/useDailyCard';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useWritingDate } from '../../hooks/useWritingDate';
@@ -19,7 +18,7 @@ export function DailyCardView(): ReactElement {
 
   const handleTurn = (): void => {
     playHaptic('light');
-    turnCard();
+    AccessibilityInfo.announceForAccessibility(turnCard().question);
   };
 
   return (
@@ -32,10 +31,10 @@ export function DailyCardView(): ReactElement {
       ) : (
         <View style={styles.invitation}>
           <AppText variant="heading" role="heading" centered>
-            {formatWeekdayAndDay(date)}
+            Tippe auf deine Karte
           </AppText>
           <AppText color="textSecondary" centered>
-            Eine Frage liegt für dich bereit. Dreh die Karte um, wenn du einen ruhigen Moment hast.
+            Auf der anderen Seite steht deine Frage für heute. Lass dir Zeit mit ihr.
           </AppText>
         </View>
       )}

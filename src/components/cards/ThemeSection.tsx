@@ -15,7 +15,7 @@ interface ThemeSectionProps {
 }
 
 /** The part of a card's image that holds its motif. */
-const BANNER_POSITION = { top: '72%', left: '50%' };
+const BANNER_POSITION = { top: '84%', left: '50%' };
 
 export function ThemeSection({ section, answeredIds }: ThemeSectionProps): ReactElement {
   const navigation = useNavigation();
@@ -67,7 +67,7 @@ export function ThemeSection({ section, answeredIds }: ThemeSectionProps): React
 const styles = StyleSheet.create({
   section: { gap: 0, padding: 0 },
   banner: {
-    minHeight: 148,
+    minHeight: 168,
     justifyContent: 'flex-end',
     margin: -1,
     borderTopLeftRadius: radii.card,

@@ -7,9 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { CARD_BACK } from '../../content/images';
-import { spacing } from '../../theme';
 import type { QuestionCard } from '../../types/content';
-import { AppText, Touchable } from '../common';
+import { Touchable } from '../common';
 import { CardFace } from './CardFace';
 import { CardSurface } from './CardSurface';
 
@@ -46,11 +45,7 @@ export function TurningCard({ card, onTurn }: TurningCardProps): ReactElement {
     <View collapsable={false} style={styles.container}>
       <Animated.View aria-hidden={isTurned} style={[isTurned && styles.turnedBack, backStyle]}>
         <Touchable label="Tageskarte umdrehen" onPress={onTurn}>
-          <CardSurface image={CARD_BACK}>
-            <AppText variant="overline" color="accent" centered style={styles.hint}>
-              Zum Umdrehen tippen
-            </AppText>
-          </CardSurface>
+          <CardSurface image={CARD_BACK} />
         </Touchable>
       </Animated.View>
       {card && (
@@ -65,5 +60,4 @@ export function TurningCard({ card, onTurn }: TurningCardProps): ReactElement {
 const styles = StyleSheet.create({
   container: { alignSelf: 'center' },
   turnedBack: { position: 'absolute', pointerEvents: 'none' },
-  hint: { marginTop: 'auto', marginBottom: spacing.sm },
 });

@@ -31,6 +31,16 @@ export const SHOTS: Shot[] = [
       await selectOption(page, 'Beantwortet');
     },
   },
+  {
+    name: 'cards-answered',
+    route: '/cards',
+    options: { ...options, scenario: 'reflection' },
+    height: 1100,
+    async prepare(page) {
+      await selectOption(page, 'Alle 64');
+      await selectOption(page, 'Beantwortet');
+    },
+  },
   { name: 'cards-long-question', route: '/cards/5', options },
   { name: 'cards-earlier-thoughts', route: '/cards/6', options, height: 1100 },
   {

@@ -17,15 +17,15 @@ const SUGGESTION_UNIT = 0.9;
 export function EmptyBoard({ onAdd }: { onAdd: (word: WordContent) => void }): ReactElement {
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <View>
+      <View style={styles.invitation}>
         <EmptyState
           illustration={ILLUSTRATIONS.board}
-          title="Was soll in deinem Jahr Platz haben?"
-          text="Hefte Wörter und Fotos an dein Board und ordne sie so, wie es dir gefällt."
+          title="Was soll in dein Jahr?"
+          text="Hefte Wörter und Fotos an und ordne sie so, wie es dir gefällt."
         />
       </View>
       <AppText variant="caption" color="textSecondary" centered>
-        Du kannst mit einem dieser Wörter beginnen:
+        Tippe auf ein Wort, um zu beginnen.
       </AppText>
       <View style={styles.suggestions}>
         {SUGGESTIONS.map(({ word, rotate }) => (
@@ -44,7 +44,8 @@ export function EmptyBoard({ onAdd }: { onAdd: (word: WordContent) => void }): R
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: 0, paddingBottom: spacing.xl },
+  content: { justifyContent: 'center', paddingTop: 0, paddingBottom: spacing.md },
+  invitation: { marginVertical: -spacing.md },
   suggestions: {
     flexDirection: 'row',
     justifyContent: 'center',

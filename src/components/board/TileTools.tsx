@@ -64,7 +64,13 @@ function ToolButton({ icon, label, spokenLabel, color, isMirrored, onPress }: To
       <View style={isMirrored && styles.mirrored}>
         <Icon name={icon} size={sizes.iconLarge} color={color} />
       </View>
-      <AppText variant="small" color={color} centered maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -39,7 +39,7 @@ export function CardThoughts({ cardId, date, onWritingChange }: CardThoughtsProp
     <View style={styles.thoughts}>
       <AutosaveField
         label="Deine Gedanken"
-        placeholder="Schreib auf, was dir dazu einfällt …"
+        placeholder="Schreib auf, was dir dazu einfällt&nbsp;…"
         savedText={currentNote?.text ?? ''}
         onSave={handleSave}
         onFocus={() => onWritingChange(true)}

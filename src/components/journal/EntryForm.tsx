@@ -26,7 +26,7 @@ interface EntryFormProps {
 
 const PLACEHOLDERS: Record<EntryType, string> = {
   thought: 'Was geht dir durch den Kopf?',
-  dream: 'Woran erinnerst du dich? Stichworte genügen.',
+  dream: 'Woran erinnerst du dich?',
   encounter: 'Wer ist dir begegnet?',
   observation: 'Was ist dir aufgefallen?',
 };
@@ -43,6 +43,7 @@ export function EntryForm({ initialEntry, isNew }: EntryFormProps): ReactElement
   const cycle = useCurrentCycle();
   const { entry, isStored, editor } = useEntryEditor(initialEntry);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const seasonYear = findSeasonYear(entry.date);
 
   const patchEntry = (patch: Partial<JournalEntry>): Promise<void> =>
     editor.updateEntry((current) => ({ ...current, ...patch }));
@@ -83,8 +84,12 @@ export function EntryForm({ initialEntry, isNew }: EntryFormProps): ReactElement
             void editor.updateEntry((current) => setEntryDate(current, date, cycle))
           }
         />
-        {findSeasonYear(entry.date) !== null && (
-          <EntryNightField night={entry.night} onChange={(night) => void patchEntry({ night })} />
+        {seasonYear !== null && (
+          <EntryNightField
+            night={entry.night}
+            schedule={seasonYear === cycle.year ? cycle : null}
+            onChange={(night) => void patchEntry({ night })}
+          />
         )}
       </View>
       <EntryTypePicker value={entry.type} onChange={(type) => void patchEntry({ type })} />

@@ -1,21 +1,22 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { formatNight } from '../../domain/format';
-import { NIGHT_NUMBERS } from '../../domain/season';
-import { AppText, Badge, ChipGroup, type ChoiceOption, Sheet, Touchable } from '../common';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { formatNight, formatShortDay } from '../../domain/format';
+import { getNightDate, NIGHT_NUMBERS, type Schedule } from '../../domain/season';
+import { radii, spacing } from '../../theme';
+import { AppText, Badge, Button, Sheet, Touchable } from '../common';
 
 interface EntryNightFieldProps {
   night: number | null;
+  /** Gives each night the date of its evening. Null for an entry of another season. */
+  schedule: Schedule | null;
   onChange: (night: number | null) => void;
 }
 
 const NO_NIGHT_LABEL = 'Keine Nacht';
-const OPTIONS: ChoiceOption<number | null>[] = [
-  { value: null, label: NO_NIGHT_LABEL },
-  ...NIGHT_NUMBERS.map((night) => ({ value: night, label: formatNight(night) })),
-];
 
-export function EntryNightField({ night, onChange }: EntryNightFieldProps): ReactElement {
+export function EntryNightField({ night, schedule, onChange }: EntryNightFieldProps): ReactElement {
+  const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = night === null ? NO_NIGHT_LABEL : formatNight(night);
 
@@ -29,6 +30,32 @@ export function EntryNightField({ night, onChange }: EntryNightFieldProps): Reac
     setIsSheetOpen(false);
   }
 
+  function renderOption(option: number): ReactElement {
+    const isSelected = option === night;
+    const detail = schedule ? formatShortDay(getNightDate(schedule, option)) : 'Nacht';
+    return (
+      <Touchable
+        key={option}
+        role="radio"
+        label={formatNight(option)}
+        accessibilityHint={schedule ? detail : undefined}
+        aria-checked={isSelected}
+        onPress={() => handleSelect(option)}
+        style={[
+          styles.option,
+          { backgroundColor: isSelected ? colors.primary : colors.background },
+        ]}
+      >
+        <AppText variant="heading" color={isSelected ? 'onPrimary' : 'text'}>
+          {option}
+        </AppText>
+        <AppText variant="small" color={isSelected ? 'onPrimary' : 'textSecondary'} centered>
+          {detail}
+        </AppText>
+      </Touchable>
+    );
+  }
+
   return (
     <>
       <Touchable label={`Nacht: ${label}`} onPress={handleOpen} style={styles.field}>
@@ -37,9 +64,12 @@ export function EntryNightField({ night, onChange }: EntryNightFieldProps): Reac
       {isSheetOpen && (
         <Sheet title="Nacht wählen" onDismiss={() => setIsSheetOpen(false)}>
           <AppText color="textSecondary">
-            Eine Nacht reicht von 18:00 bis 18:00. Ein Traum am Morgen gehört also zum Abend davor.
+            Eine Nacht reicht von 18:00 bis 18:00. Ein Traum gehört also zum Abend davor.
           </AppText>
-          <ChipGroup label="Nacht" options={OPTIONS} value={night} onChange={handleSelect} />
+          <View role="radiogroup" aria-label="Nacht" style={styles.options}>
+            {NIGHT_NUMBERS.map(renderOption)}
+          </View>
+          <Button label={NO_NIGHT_LABEL} variant="secondary" onPress={() => handleSelect(null)} />
         </Sheet>
       )}
     </>
@@ -48,4 +78,12 @@ export function EntryNightField({ night, onChange }: EntryNightFieldProps): Reac
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    flexBasis: '21%',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
 });

@@ -10,7 +10,7 @@ import { EntryList } from './EntryList';
 const EMPTY_TEXTS: Record<EntryType | 'all', { title: string; text: string }> = {
   all: {
     title: 'Hier beginnt dein Journal',
-    text: 'Ein Gedanke, ein Traum, eine Begegnung: Ein Satz genügt für den Anfang.',
+    text: 'Halte Gedanken, Träume und Begegnungen fest. Ein Satz genügt für den Anfang.',
   },
   thought: { title: 'Noch kein Gedanke', text: 'Schreib auf, was dir durch den Kopf geht.' },
   dream: {

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { AppText, Icon } from '../common';
 
 const STATUSES = {
-  empty: { icon: 'create-outline', color: 'textSecondary', label: 'Speichert von selbst' },
+  empty: { icon: 'create-outline', color: 'textSecondary', label: 'Speichert automatisch' },
   saving: {
     icon: 'ellipsis-horizontal-circle-outline',
     color: 'textSecondary',

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { SearchDocument } from '../../domain/search/documents';
-import type { NormalizedText } from '../../domain/search/matching';
+import type { SearchTerm } from '../../domain/search/matching';
 import { createSnippet } from '../../domain/search/snippet';
 import { spacing } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
@@ -12,7 +12,7 @@ import { describeResult } from './describeResult';
 
 interface SearchResultRowProps {
   document: SearchDocument;
-  terms: readonly NormalizedText[];
+  terms: readonly SearchTerm[];
 }
 
 export const SearchResultRow = memo(function SearchResultRow({

@@ -8,17 +8,8 @@ import { parseQuery, searchDocuments } from '../../domain/search/matching';
 import { formatCount } from '../../domain/text';
 import { useSearchDocuments } from '../../hooks/useSearchDocuments';
 import { sizes, spacing } from '../../theme';
-import { AppText, EmptyState, LoadingState, ScrollContent } from '../common';
+import { AppText, Card, EmptyState, LoadingState, ScrollContent } from '../common';
 import { SearchResultRow } from './SearchResultRow';
-
-const PROMPT = {
-  title: 'Wonach suchst du?',
-  text: 'Die Suche findet deine Einträge, Antworten und Notizen. Versiegelte Wünsche bleiben verborgen.',
-};
-const NO_RESULTS = {
-  title: 'Nichts gefunden',
-  text: 'Versuch es mit weniger Wörtern oder nur mit einem Teil des Wortes.',
-};
 
 export const SearchResults = memo(function SearchResults({
   query,
@@ -33,15 +24,31 @@ export const SearchResults = memo(function SearchResults({
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
 
-  if (results.length === 0) {
-    if (terms.length > 0 && isLoading) return <LoadingState />;
+  if (terms.length === 0) {
     return (
       // Without growing, the hint stays at the top and so above the keyboard.
       <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={styles.hint}>
         <EmptyState
           illustration={ILLUSTRATIONS.search}
-          {...(terms.length > 0 ? NO_RESULTS : PROMPT)}
+          title="Wonach suchst du?"
+          text="Die Suche findet deine Einträge, Antworten und Notizen. Versiegelte Wünsche bleiben verborgen."
         />
+      </ScrollContent>
+    );
+  }
+  if (results.length === 0) {
+    if (isLoading) return <LoadingState />;
+    return (
+      // It has no illustration, which would push it behind the keyboard of a small phone.
+      <ScrollContent keyboardDismissMode="on-drag">
+        <Card aria-live="polite">
+          <AppText variant="heading" role="heading" centered>
+            Nichts gefunden
+          </AppText>
+          <AppText color="textSecondary" centered>
+            Versuch es mit weniger Wörtern oder nur mit einem Teil des Wortes.
+          </AppText>
+        </Card>
       </ScrollContent>
     );
   }

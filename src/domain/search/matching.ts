@@ -6,6 +6,12 @@ export interface NormalizedText {
   expanded: string;
 }
 
+export interface SearchTerm {
+  plain: string;
+  /** Null without an umlaut in either spelling, so that "er" does not match "Tür" as "tuer". */
+  expanded: string | null;
+}
+
 /** Quotation marks, apostrophes, soft hyphens and zero-width spaces. */
 const IGNORED_CHARACTERS = /["'`´„“”‚‘’ʼ«»‹›\u00AD\u200B]/g;
 const DASHES = /[\u2010-\u2015]/g;
@@ -26,18 +32,21 @@ export function normalizeText(text: string): NormalizedText {
 }
 
 /** One term for each distinct word. No character of `query` has a special meaning. */
-export function parseQuery(query: string): NormalizedText[] {
-  return [...new Set(query.split(/\s+/))].map(normalizeText).filter(({ plain }) => plain !== '');
+export function parseQuery(query: string): SearchTerm[] {
+  return [...new Set(query.split(/\s+/))]
+    .map(normalizeText)
+    .filter(({ plain }) => plain !== '')
+    .map(({ plain, expanded }) => ({ plain, expanded: /[aou]e/.test(expanded) ? expanded : null }));
 }
 
-export function containsTerm(text: NormalizedText, term: NormalizedText): boolean {
-  return text.plain.includes(term.plain) || text.expanded.includes(term.expanded);
+export function containsTerm(text: NormalizedText, { plain, expanded }: SearchTerm): boolean {
+  return text.plain.includes(plain) || (expanded !== null && text.expanded.includes(expanded));
 }
 
 /** The `documents` that contain every term, in any order. No terms match nothing. */
 export function searchDocuments<Document extends { normalized: NormalizedText }>(
   documents: readonly Document[],
-  terms: readonly NormalizedText[],
+  terms: readonly SearchTerm[],
 ): readonly Document[] {
   if (terms.length === 0) return [];
   return terms.reduce(

@@ -1,5 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { containsTerm, type NormalizedText, normalizeText } from './matching';
+import { getItem } from '../arrays';
+import { containsTerm, normalizeText, type SearchTerm } from './matching';
 
 export interface SnippetSegment {
   text: string;
@@ -8,29 +9,34 @@ export interface SnippetSegment {
 
 /** Few enough that the first match lies within the three lines of a result on a small phone. */
 const LEADING_WORD_COUNT = 4;
+const MAX_LEADING_GRAPHEME_COUNT = 48;
 const WORD_COUNT = 32;
 
 /** Splits `word` into graphemes and marks those that a term covers. */
-function markGraphemes(word: string, terms: readonly NormalizedText[]): SnippetSegment[] {
+function markGraphemes(word: string, terms: readonly SearchTerm[]): SnippetSegment[] {
   const graphemes = [...splitGraphemes(word)];
   const normalizedGraphemes = graphemes.map(normalizeText);
-  const matchedIndices = new Set<number>();
+  const ranges: [firstIndex: number, lastIndex: number][] = [];
   for (const spelling of ['plain', 'expanded'] as const) {
     const parts = normalizedGraphemes.map((normalized) => normalized[spelling]);
     const normalizedWord = parts.join('');
     const graphemeIndexByOffset = parts.flatMap((part, index) => part.split('').map(() => index));
-    for (const { [spelling]: term } of terms) {
+    for (const term of terms.flatMap((candidate) => candidate[spelling] ?? [])) {
       let offset = normalizedWord.indexOf(term);
       while (offset !== -1) {
         const endOffset = offset + term.length;
-        graphemeIndexByOffset
-          .slice(offset, endOffset)
-          .forEach((index) => matchedIndices.add(index));
+        ranges.push([
+          getItem(graphemeIndexByOffset, offset),
+          getItem(graphemeIndexByOffset, endOffset - 1),
+        ]);
         offset = normalizedWord.indexOf(term, endOffset);
       }
     }
   }
-  return graphemes.map((text, index) => ({ text, isMatch: matchedIndices.has(index) }));
+  return graphemes.map((text, index) => ({
+    text,
+    isMatch: ranges.some(([firstIndex, lastIndex]) => index >= firstIndex && index <= lastIndex),
+  }));
 }
 
 function joinSegments(segments: readonly SnippetSegment[]): SnippetSegment[] {
@@ -43,8 +49,18 @@ function joinSegments(segments: readonly SnippetSegment[]): SnippetSegment[] {
   return joinedSegments;
 }
 
+/** Long words before the first match would push it out of view. */
+function shortenLeadingText(segments: SnippetSegment[]): SnippetSegment[] {
+  const [first, ...others] = segments;
+  if (!first || first.isMatch) return segments;
+  const graphemes = [...splitGraphemes(first.text)];
+  if (graphemes.length <= MAX_LEADING_GRAPHEME_COUNT) return segments;
+  const text = `… ${graphemes.slice(-MAX_LEADING_GRAPHEME_COUNT).join('').trimStart()}`;
+  return [{ text, isMatch: false }, ...others];
+}
+
 /** The words of `text` around its first match, in the user's own spelling. */
-export function createSnippet(text: string, terms: readonly NormalizedText[]): SnippetSegment[] {
+export function createSnippet(text: string, terms: readonly SearchTerm[]): SnippetSegment[] {
   const hasMatch = (word: string): boolean => {
     const normalized = normalizeText(word);
     return terms.some((term) => containsTerm(normalized, term));
@@ -61,5 +77,5 @@ export function createSnippet(text: string, terms: readonly NormalizedText[]): S
     { text: ' ', isMatch: false },
     ...(hasMatch(word) ? markGraphemes(word, terms) : [{ text: word, isMatch: false }]),
   ]);
-  return joinSegments(segments.slice(1));
+  return shortenLeadingText(joinSegments(segments.slice(1)));
 }

@@ -18,7 +18,7 @@ function getStatus(editor: BoardEditor): Status {
   const itemCount = editor.items?.length ?? 0;
   if (editor.selectedItem) {
     return {
-      text: 'Zwei Finger drehen und zoomen',
+      text: 'Zwei Finger: drehen, zoomen',
       action: { label: 'Fertig', onPress: () => editor.selectItem(null) },
     };
   }

@@ -20,8 +20,9 @@ function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ now: '2026-12-10T12:00', scenario: 'sealed', path: '/settings', ...options });
 }
 
+/** By label, because Testing Library's role query does not know Android's native switch. */
 async function setSwitch(name: string, value: boolean) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await advanceTime(50);
 }
 
@@ -60,12 +61,12 @@ describe('reminders', () => {
   });
 
   test('revert after a denial', async () => {
-    const { notifications } = await openSettings();
-    notifications.permission = 'denied';
+    const services = await openSettings();
+    services.notifications.permission = 'denied';
 
     await setSwitch(EVENING_LABEL, true);
 
-    expect(screen.getByRole('switch', { name: EVENING_LABEL })).not.toBeChecked();
+    expect((await readStores(services)).settings.remind18).toBe(false);
   });
 
   test('offer the system settings after a denial', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import {
   createDraftCycle,
@@ -235,7 +235,9 @@ describe('next cycle', () => {
     await press('Beginnen');
     await press('Archivieren und beginnen');
 
-    await press(/Mehr/);
+    // The role of a tab differs between the platforms.
+    fireEvent.press(screen.getByLabelText('Mehr'));
+    await advanceTime(50);
     await press('Archiv');
 
     expect(screen.getAllByRole('button', { name: /^Rauhnächte \d/ })).toHaveLength(2);
@@ -319,6 +321,14 @@ describe('deleting a cycle', () => {
       expect.stringContaining('journal/'),
       expect.stringMatching(/2026$/),
     ]);
+  });
+
+  test('offers a backup first', async () => {
+    await openDeleteDialog();
+
+    await press('Zuerst sichern');
+
+    expect(screen.getByRole('button', { name: 'Sicherung erstellen' })).toBeOnTheScreen();
   });
 
   test('changes nothing when it is cancelled', async () => {

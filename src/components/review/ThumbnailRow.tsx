@@ -37,7 +37,9 @@ export function ThumbnailRow({
         <AppText variant="caption" color={isHighlighted ? 'accent' : 'primary'}>
           {caption}
         </AppText>
-        <AppText variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>{title}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {title}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {detail}
         </AppText>

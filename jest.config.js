@@ -18,6 +18,8 @@ const createProject = (displayName, platform, testMatch) => ({
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  // Metro uses this package's source too. The worklets of its CommonJS build capture whole modules.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 });
 

@@ -6,9 +6,8 @@ const unlocked = { ...free, unlocked: '1' } as const;
 function scrollToText(text: string): Shot['prepare'] {
   return (page) =>
     page
-      .locator('[aria-hidden="false"]')
-      .getByText(text)
-      .last()
+      .getByText(text, { exact: true })
+      .and(page.locator(':not([aria-hidden="true"] *)'))
       .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 

@@ -19,15 +19,6 @@ export function useAllCycles(): readonly Cycle[] | null {
   return useStore(store, ({ cycles, isArchiveLoaded }) => (isArchiveLoaded ? cycles : null));
 }
 
-/** The cycle of `year`. The current one stands in while `year` is absent or not loaded. */
-export function useCycle(year?: number): Cycle {
-  const currentCycle = useCurrentCycle();
-  const cycle = useStore(useStores().cycles, ({ cycles }) =>
-    cycles.find((candidate) => candidate.year === year),
-  );
-  return cycle ?? currentCycle;
-}
-
 export function useCycleActions(year: number): CycleActions {
   const stores = useStores();
   return useMemo(() => stores.getCycleActions(year), [stores, year]);

@@ -44,6 +44,8 @@ export const fixedColors = {
   backdrop: 'rgba(4, 9, 11, 0.6)',
   scrim: 'rgba(6, 11, 15, 0.72)',
   scrimClear: 'rgba(6, 11, 15, 0)',
+  /** Candle gold for shapes, at 3:1 against the backgrounds of both themes. */
+  gold: '#B4842A',
   moonLit: '#F3EBD3',
   moonUnlit: '#3A4650',
   paper: '#F3EAD6',

@@ -19,8 +19,8 @@ export interface HeroContentProps {
   children: ReactNode;
 }
 
-/** The share of a scene's width that stays free of text, so that its motif shows. */
-const MOTIF_HEIGHT_RATIO = 0.48;
+/** A scene's lower 45 %, per point of its width. Its motif is there, so no text is. */
+const MOTIF_HEIGHT_RATIO = 0.56;
 const CARD_OVERLAP = 28;
 const HEADER_FADE_DISTANCE = 32;
 

@@ -41,7 +41,7 @@ export function HeroTitle({ overline, title, subtitle, moonPhase }: HeroTitlePro
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 2, paddingTop: spacing.sm },
-  moon: { position: 'absolute', top: -MOON_SIZE, right: -sizes.screenMargin },
+  container: { gap: 2 },
+  moon: { position: 'absolute', top: -MOON_SIZE + spacing.xs, right: -sizes.screenMargin },
   besideMoon: { marginHorizontal: MOON_SIZE + spacing.md },
 });

@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.label}
+          // Switch ignores `aria-label` in React Native 0.86.
+          accessibilityLabel={rowProps.label}
           value={value}
           onValueChange={onChange}
           hitSlop={spacing.md}

@@ -4,6 +4,7 @@ import { getNightAccess } from '../../domain/access';
 import { getNightDate } from '../../domain/season';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
+import { DreamPromptCard } from '../journal/DreamPromptCard';
 import { NightHeroTitle } from '../night/NightHeroTitle';
 import { WishesCard } from '../wishes/WishesCard';
 import { HomeLayout } from './HomeLayout';
@@ -19,6 +20,7 @@ export function NightHome({ cycle, night }: { cycle: Cycle; night: number }): Re
       image={getNightImages(night).scene}
       hero={<NightHeroTitle cycle={cycle} night={night} />}
     >
+      <DreamPromptCard />
       <TonightCard cycle={cycle} night={night} access={access} />
       <WishesCard cycle={cycle} />
       <RunningNightCards cycle={cycle} />

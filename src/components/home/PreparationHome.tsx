@@ -7,7 +7,9 @@ import { formatSeason } from '../../domain/format';
 import { getNightOpeningTime } from '../../domain/season';
 import { useNow } from '../../hooks/useNow';
 import type { Cycle } from '../../types/cycle';
+import { DailyCardTeaser } from '../cards/DailyCardTeaser';
 import { Card, CardCaption, HeroTitle, ListGroup, ListRow } from '../common';
+import { CurrentMonthCard } from '../review/CurrentMonthCard';
 import { WishesCard } from '../wishes/WishesCard';
 import { Countdown } from './Countdown';
 import { HomeLayout } from './HomeLayout';
@@ -31,6 +33,7 @@ export function PreparationHome({ cycle }: { cycle: Cycle }): ReactElement {
       </Card>
       <WishesCard cycle={cycle} />
       <HomeNotices />
+      <CurrentMonthCard />
       <ListGroup>
         <ListRow
           icon="basket-outline"
@@ -45,6 +48,7 @@ export function PreparationHome({ cycle }: { cycle: Cycle }): ReactElement {
           onPress={() => navigation.navigate('Night', { night: 1 })}
         />
       </ListGroup>
+      <DailyCardTeaser />
       <MoonCard date={today} />
     </HomeLayout>
   );

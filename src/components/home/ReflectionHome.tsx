@@ -6,6 +6,7 @@ import { formatSeason } from '../../domain/format';
 import { getNextReleasableNight } from '../../domain/wishes';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
+import { DailyCardTeaser } from '../cards/DailyCardTeaser';
 import { HeroTitle, ListGroup } from '../common';
 import { CurrentMonthCard } from '../review/CurrentMonthCard';
 import { NextCycleCard } from '../review/NextCycleCard';
@@ -33,6 +34,7 @@ export function ReflectionHome({ cycle }: { cycle: Cycle }): ReactElement {
       <CurrentMonthCard />
       <NextCycleCard />
       <ThirteenthWishCard cycle={cycle} />
+      <DailyCardTeaser />
       {getNextReleasableNight(cycle, context) !== null && <SealedWishesCard cycle={cycle} />}
       <ListGroup>
         <ReviewRow />

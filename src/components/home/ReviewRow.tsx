@@ -8,7 +8,7 @@ export function ReviewRow(): ReactElement {
     <ListRow
       icon="reader-outline"
       label="Rückblick auf die Nächte"
-      detail="Zwölf Themen und deine Worte dazu"
+      detail="Die Themen und deine Worte"
       onPress={() => navigation.navigate('Review')}
     />
   );

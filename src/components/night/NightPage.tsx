@@ -8,10 +8,12 @@ import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
 import { Button, ButtonRow, HeroContent } from '../common';
 import { MainNightCard } from '../cycle/MainNightCard';
+import { NightJournalCard } from '../journal/NightJournalCard';
 import { ChapterReading } from './ChapterReading';
 import { LockedChapterCard } from './LockedChapterCard';
 import { NightHeroTitle } from './NightHeroTitle';
 import { NightIntroCard } from './NightIntroCard';
+import { NightSheetRow } from './NightSheetRow';
 import { QuestionsCard } from './QuestionsCard';
 import { RitualCard } from './RitualCard';
 import { TaskCard } from './TaskCard';
@@ -46,6 +48,8 @@ export function NightPage({ cycle, night, onSelectNight }: NightPageProps): Reac
       )}
       <QuestionsCard {...section} />
       {access.canReadStory && <TransitionCard cycle={cycle} disabled={!access.isOpen} />}
+      {access.isOpen && <NightJournalCard cycle={cycle} night={night} />}
+      {access.isOpen && <NightSheetRow {...section} />}
       <ButtonRow>
         {neighbours.map((other) => (
           <Button

@@ -32,7 +32,7 @@ export function Flame({ progress, index, centerX, width }: FlameProps): ReactEle
     <Animated.View style={[styles.flame, { left: centerX - width / 2 }, style]}>
       <Svg width={width} height={width * 2.5} viewBox="0 0 40 100">
         <Defs>
-          <RadialGradient id={gradientId} cx="50%" cy="80%" rx="62%" ry="85%" fx="50%" fy="80%">
+          <RadialGradient id={gradientId} cx="50%" cy="80%" rx="70%" ry="115%" fx="50%" fy="80%">
             <Stop offset={0} stopColor={fixedColors.flameCore} />
             <Stop offset={0.4} stopColor={fixedColors.flame} />
             <Stop offset={0.75} stopColor={fixedColors.ember} stopOpacity={0.7} />

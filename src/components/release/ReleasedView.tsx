@@ -17,7 +17,7 @@ export function ReleasedView({ cycle, night }: { cycle: Cycle; night: number }):
     <CeremonyScreen
       overline={formatNight(night)}
       title="Losgelassen"
-      text="Der Wunsch dieser Nacht ist fort. Um ihn musst du dich nicht mehr kümmern."
+      text="Den Wunsch dieser Nacht hast du aus der Hand gegeben."
       actions={<Button label="Fertig" onPress={() => navigation.goBack()} />}
     >
       <Animated.View entering={FadeIn.duration(900)} style={styles.summary}>

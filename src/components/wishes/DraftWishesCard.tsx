@@ -23,17 +23,21 @@ export function DraftWishesCard({ cycle, drafts }: { cycle: Cycle; drafts: Note[
   const navigation = useNavigation();
   const isDeadlineNear = useNow() >= subDays(getNightOpeningTime(cycle, 1), WARNING_DAY_COUNT);
   const writtenCount = countWrittenDrafts(drafts);
-  const deadline = `Versiegeln kannst du bis zum ${formatDay(getNightDate(cycle, 1))}, 18:00.`;
+  const deadline = `bis ${formatDay(getNightDate(cycle, 1))}, 18:00.`;
   return (
     <Card>
       <CardCaption icon="mail-outline" label="Dreizehn Wünsche" />
       <WishSlips wishes={cycle.wishes} />
       <AppText variant="label" color="textSecondary" centered>
         {writtenCount} von {WISH_COUNT} {writtenCount === 1 ? 'ist' : 'sind'} geschrieben.
-        {!isDeadlineNear && `\n${deadline}`}
+        {!isDeadlineNear && `\nVersiegeln geht ${deadline}`}
       </AppText>
       {isDeadlineNear && (
-        <Notice icon="hourglass-outline" tone="accent" text={`Die Zeit wird knapp. ${deadline}`} />
+        <Notice
+          icon="hourglass-outline"
+          tone="accent"
+          text={`Die erste Nacht ist nah. Versiegeln geht nur noch ${deadline}`}
+        />
       )}
       <Button label={getButtonLabel(writtenCount)} onPress={() => navigation.navigate('Wishes')} />
     </Card>

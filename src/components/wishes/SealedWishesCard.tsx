@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { toDateString } from '../../domain/calendar';
 import { formatDay, formatInflectedOrdinal } from '../../domain/format';
 import { getComingNight, getCurrentNight, getNightDate } from '../../domain/season';
 import { getNextReleasableNight } from '../../domain/wishes';
@@ -13,7 +14,9 @@ function describeNextRelease(cycle: Cycle, now: Date): string {
   const night = getComingNight(cycle, now);
   if (night === null) return 'Den dreizehnten öffnest du am 7. Januar.';
   const ordinal = night === 1 ? 'ersten' : 'nächsten';
-  return `Den ${ordinal} lässt du am ${formatDay(getNightDate(cycle, night))} los.`;
+  const date = getNightDate(cycle, night);
+  const evening = date === toDateString(now) ? 'heute Abend' : `am ${formatDay(date)}`;
+  return `Den ${ordinal} lässt du ${evening} los.`;
 }
 
 /** The release count and the next wish step. */

@@ -4,19 +4,19 @@ import { WISH_COUNT } from '../../constants/limits';
 import { useTheme } from '../../contexts/ThemeContext';
 import { createSequence } from '../../domain/arrays';
 import { countWrittenDrafts } from '../../domain/wishes';
-import { spacing } from '../../theme';
+import { fixedColors, spacing } from '../../theme';
 import type { Wishes } from '../../types/cycle';
 
 const SLIP_POSITIONS = createSequence(WISH_COUNT);
 
 /** A row of small slips that shows how many there are, never which. The text beside it is read out. */
 export function WishSlips({ wishes }: { wishes: Wishes }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const getFill = (position: number): string | null => {
     if (wishes.status === 'draft') {
       return position <= countWrittenDrafts(wishes.drafts) ? colors.primary : null;
     }
-    if (position === WISH_COUNT) return colors.accent;
+    if (position === WISH_COUNT) return scheme === 'dark' ? colors.accent : fixedColors.gold;
     return position > wishes.releases.length ? colors.primary : null;
   };
   return (

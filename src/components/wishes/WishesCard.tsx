@@ -19,7 +19,7 @@ export function WishesCard({ cycle }: { cycle: Cycle }): ReactElement {
       <ListRow
         icon="mail-open-outline"
         label="Wünsche auf Papier"
-        detail="So machst du auch ohne Siegel mit"
+        detail="So geht es auch ohne Siegel"
         onPress={() => navigation.navigate('Preparation')}
       />
     </ListGroup>

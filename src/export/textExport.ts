@@ -2,6 +2,7 @@ import { APP_NAME } from '../constants/app';
 import { NIGHT_COUNT } from '../constants/limits';
 import { getCard } from '../content/cards';
 import { getChapter } from '../content/chapters';
+import { DEFAULT_CHECKLIST } from '../content/preparation';
 import { formatFullDate, formatMonthKey, formatNight, formatSeason } from '../domain/format';
 import { getCycleMonthKey, getMonthOfNight } from '../domain/monthMapping';
 import { getNightFacts } from '../domain/nightFacts';
@@ -82,7 +83,9 @@ function createWishSection(cycle: Cycle): Block[] {
 }
 
 function createCycleSection(cycle: Cycle): Block[] {
-  const checklist = cycle.checklist.map(({ label, done }) => (done ? `${label} (bereit)` : label));
+  const ownChecklistLabels = cycle.checklist
+    .filter(({ id }) => !DEFAULT_CHECKLIST.some((item) => item.id === id))
+    .map(({ label }) => label);
   const transition = cycle.transition?.text ?? '';
   const monthNotes = NIGHT_NUMBERS.flatMap((night) => {
     const month = getMonthOfNight(cycle, night);
@@ -90,11 +93,11 @@ function createCycleSection(cycle: Cycle): Block[] {
     return createLabelledText(label, cycle.monthNotes[month]?.text);
   });
   return createSection(`Rauhnächte ${formatSeason(cycle.year)}`, '=', [
-    ...createSection('Vorbereitung', '-', createList(checklist)),
     ...NIGHT_NUMBERS.flatMap((night) => createNightSection(cycle, night)),
     ...createWishSection(cycle),
     ...createSection('Dein Übergang', '-', isBlank(transition) ? [] : [transition.trim()]),
     ...createSection('Monatsnotizen', '-', monthNotes),
+    ...createSection('Was du außerdem bereitlegen wolltest', '-', createList(ownChecklistLabels)),
   ]);
 }
 

@@ -45,7 +45,9 @@ function renderNote(heading: string, text = ''): string {
 function renderClosingSection(cycle: Cycle): string {
   const wish = readThirteenthWish(cycle);
   const content = [
-    wish ? renderBlock('Der dreizehnte Wunsch', renderUserText(wish.text), 'wish') : '',
+    wish
+      ? renderBlock('Der dreizehnte Wunsch', renderUserText(wish.text), { className: 'wish' })
+      : '',
     renderNote('Deine Notiz zum Wunsch', wish?.note),
     renderNote('Dein Übergang', cycle.transition?.text),
   ];

@@ -30,8 +30,10 @@ function renderPhotos(entryPhotos: readonly Photo[], { size, base64ById }: Print
 /** The heading names no night: the section around the entry does. */
 export function renderEntry(entry: JournalEntry, photos: PrintPhotos): string {
   const heading = formatEntryHeading({ ...entry, night: null });
-  const photoMarkup = renderPhotos(entry.photos, photos);
-  return isBlank(entry.text)
-    ? renderBlock(heading, photoMarkup, 'entry unbroken')
-    : renderBlock(heading, renderUserText(entry.text) + photoMarkup, 'entry');
+  const body = isBlank(entry.text) ? '' : renderUserText(entry.text);
+  // Photos come first, so that they never land on a page without their entry's heading.
+  return renderBlock(heading, body, {
+    className: 'entry',
+    lead: renderPhotos(entry.photos, photos),
+  });
 }

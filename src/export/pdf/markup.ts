@@ -13,10 +13,14 @@ export function renderUserText(text: string): string {
   return `<p class="text">${escapeHtml(text.trim().replace(/\n\s*\n/g, '\n\n'))}</p>`;
 }
 
-/** A heading that stays on one page with the first lines of `body`, which is markup. */
-export function renderBlock(heading: string, body: string, className = ''): string {
-  const headingMarkup = `<div class="keep"><h3>${escapeHtml(heading)}</h3></div>`;
-  return `<div class="block ${className}">${headingMarkup}${body}</div>`;
+/** `lead` stays on one page with `heading` and the first lines of `body`. Both are markup. */
+export function renderBlock(
+  heading: string,
+  body: string,
+  { className = '', lead = '' } = {},
+): string {
+  const head = `<div class="keep"><h3>${escapeHtml(heading)}</h3>${lead}</div>`;
+  return `<div class="block ${className}">${head}${body}</div>`;
 }
 
 export function renderImage(type: 'webp' | 'jpeg', base64: string): string {

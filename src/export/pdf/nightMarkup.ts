@@ -27,7 +27,7 @@ function renderAnswers(cycle: Cycle, night: number): string[] {
   const answeredQuestions = listAnsweredQuestions(cycle, night);
   if (answeredQuestions.length === 0) {
     return getChapter(night).questions.map(({ text }) =>
-      renderBlock(text, WRITING_LINES, 'unbroken'),
+      renderBlock(text, WRITING_LINES, { className: 'unbroken' }),
     );
   }
   return answeredQuestions.map(({ question, answer }) =>
@@ -40,9 +40,9 @@ export function renderNight(cycle: Cycle, night: number, { nightImages }: PdfAss
   const image = nightImages.get(night);
   if (image === undefined) throw new Error(`nightImages has no image for night ${night}.`);
   const moon = renderMoon(getNightFacts(cycle, night).moonPhase);
+  const picture = `<div class="picture">${renderImage('webp', image)}${moon}</div>`;
   return [
-    `<div class="picture">${renderImage('webp', image)}${moon}</div>`,
-    renderTitle(cycle, night),
+    `<div class="opening">${picture}${renderTitle(cycle, night)}</div>`,
     ...renderAnswers(cycle, night),
   ].join('');
 }

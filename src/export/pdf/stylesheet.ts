@@ -39,7 +39,7 @@ section > :last-child { margin-bottom: 0; }
 .cover img { height: 610pt; }
 .cover header { position: absolute; top: 72pt; left: 0; right: 0; color: ${darkColors.text}; }
 .cover .overline { font-size: 11pt; letter-spacing: 3pt; color: ${darkColors.accent}; }
-.cover h1 { font: 46pt/1.3 ${SERIF}; }
+.cover h1 { font: 42pt/1.3 ${SERIF}; }
 .cover header p:last-child { font: 20pt/1.3 ${SERIF}; }
 .moons { display: flex; justify-content: center; gap: 14pt; margin: 26pt 0 12pt; }
 .moons svg { width: 16pt; height: 16pt; }
@@ -63,11 +63,19 @@ section > :last-child { margin-bottom: 0; }
 .wish h3 { color: ${accent}; }
 .wish .text { font: 17pt/1.5 ${SERIF}; }
 .line { height: 21pt; border-bottom: 0.5pt solid ${border}; }
-.photos { display: flex; gap: 6pt; margin: 7pt 0 3pt; break-inside: avoid; }
+.photos { display: flex; gap: 6pt; margin: 5pt 0 7pt; }
 .photos img { border-radius: 5pt; }
 
 .compact { font-size: 8.5pt; line-height: 1.45; }
-.compact.night .picture img { height: 110pt; object-position: 50% 76%; }
+.compact .opening { display: flex; align-items: center; gap: 18pt; }
+.compact .picture { flex: 0 0 130pt; }
+.compact.night .picture img { height: 130pt; object-position: bottom; }
+.compact.night .picture svg { top: 10pt; right: 10pt; width: 13pt; height: 13pt; }
+.compact .title { margin: 0; text-align: left; }
+.compact .title::after { display: none; }
+.compact .sentence { margin: 6pt 0 0; font-size: 11pt; }
+.compact .steps { justify-content: flex-start; gap: 0 8pt; margin-top: 6pt; }
+.compact .steps li { font-size: 7pt; }
 .compact .block { margin-top: 8pt; }
 .compact .block h3 { font-size: 10pt; }
 `;

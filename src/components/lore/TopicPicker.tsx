@@ -1,0 +1,86 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LIBRARY } from '../../content/library';
+import { TOPIC_IMAGES } from '../../content/topicImages';
+import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
+import { darkColors, fixedColors, radii, sizes, spacing } from '../../theme';
+import { AppText, Icon, Touchable } from '../common';
+
+interface TopicPickerProps {
+  /** Null shows all topics. */
+  value: string | null;
+  onChange: (topic: string | null) => void;
+}
+
+const TILE_WIDTH = 124;
+const MAX_FONT_SCALE = 1.4;
+const RING_WIDTH = 2;
+
+/** One scrolling line of picture tiles. Pressing the selected tile clears the selection. */
+export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement {
+  const { colors } = useTheme();
+  const width = TILE_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  return (
+    <ScrollView
+      horizontal
+      aria-label="Themen"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.row}
+    >
+      {LIBRARY.map(({ topic }) => {
+        const isSelected = topic === value;
+        return (
+          <Touchable
+            key={topic}
+            role="checkbox"
+            label={topic}
+            aria-checked={isSelected}
+            onPress={() => onChange(isSelected ? null : topic)}
+            style={[styles.ring, isSelected && { borderColor: colors.primary }]}
+          >
+            <View style={[styles.tile, { width }]}>
+              <Image
+                source={TOPIC_IMAGES[topic]}
+                contentPosition="bottom"
+                style={StyleSheet.absoluteFill}
+                alt=""
+              />
+              <LinearGradient
+                colors={[fixedColors.scrim, fixedColors.scrimClear]}
+                style={styles.scrim}
+              />
+              <ThemeProvider scheme="dark">
+                <AppText variant="tileTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {topic}
+                </AppText>
+                {isSelected && <Icon name="checkmark-circle" />}
+              </ThemeProvider>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: sizes.screenMargin - 2 * RING_WIDTH },
+  ring: {
+    padding: RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderRadius: radii.card,
+    borderColor: fixedColors.transparent,
+  },
+  tile: {
+    aspectRatio: 0.95,
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+    backgroundColor: darkColors.background,
+  },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+});

@@ -1,0 +1,38 @@
+import { LIBRARY } from '../content/library';
+import type { LoreEntry, Origin } from '../types/content';
+import { formatSource } from './format';
+
+export const ORIGINS: readonly Origin[] = ['custom', 'symbol', 'modern'];
+
+/** Null and the empty query match every entry. */
+export interface LibraryFilter {
+  query: string;
+  origin: Origin | null;
+  topic: string | null;
+}
+
+export type LibraryRow =
+  { kind: 'topic'; topic: string; entryCount: number } | { kind: 'entry'; entry: LoreEntry };
+
+export const EMPTY_LIBRARY_FILTER: LibraryFilter = { query: '', origin: null, topic: null };
+
+function getSearchableText(topic: string, { title, text, region, sources }: LoreEntry): string {
+  return [topic, title, text, region, ...sources.map(formatSource)].join('\n');
+}
+
+/** Each topic that has a matching entry, followed by those entries. */
+export function selectLibraryRows(filter: LibraryFilter): LibraryRow[] {
+  const matchesQuery = (text: string): boolean =>
+    text.toLowerCase().includes(filter.query.toLowerCase());
+  return LIBRARY.flatMap(({ topic, entries }): LibraryRow[] => {
+    if (filter.topic !== null && filter.topic !== topic) return [];
+    const matches = entries
+      .filter(({ origin }) => filter.origin === null || origin === filter.origin)
+      .filter((entry) => matchesQuery(getSearchableText(topic, entry)));
+    if (matches.length === 0) return [];
+    return [
+      { kind: 'topic', topic, entryCount: matches.length },
+      ...matches.map((entry) => ({ kind: 'entry' as const, entry })),
+    ];
+  });
+}

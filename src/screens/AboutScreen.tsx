@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AppIdentity } from '../components/about/AppIdentity';
+import { StatementCard } from '../components/about/StatementCard';
+import { HeroScreen, ListGroup, ListRow } from '../components/common';
+import { StanceCard } from '../components/onboarding/StanceCard';
+import { IMAGE_STATEMENT, SOURCE_STATEMENT } from '../content/about';
+import { SCENES } from '../content/images';
+import { ARCHETYPE_STATEMENT, SOURCES } from '../content/sources';
+
+export function AboutScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <HeroScreen title="Über die App" image={SCENES.onboarding} hero={<AppIdentity />}>
+      <StanceCard />
+      <StatementCard icon="book-outline" label="Die Texte" text={SOURCE_STATEMENT} />
+      <StatementCard icon="person-outline" label="Die Archetypen" text={ARCHETYPE_STATEMENT} />
+      <StatementCard icon="image-outline" label="Die Bilder" text={IMAGE_STATEMENT} />
+      <ListGroup>
+        <ListRow
+          icon="library-outline"
+          label="Quellen"
+          detail={`${Object.keys(SOURCES).length} Werke und Beiträge`}
+          onPress={() => navigation.navigate('Sources')}
+        />
+        <ListRow
+          icon="ribbon-outline"
+          label="Lizenzen"
+          detail="Schriften und Software"
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </ListGroup>
+    </HeroScreen>
+  );
+}

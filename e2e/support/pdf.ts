@@ -57,3 +57,10 @@ export function listImageSizes(pdf: Buffer) {
 export function readPdfInfo(pdf: Buffer) {
   return execFileSync('pdfinfo', ['-'], { input: pdf, encoding: 'utf8' });
 }
+
+/** The distance of the first occurrence of `escapedWord` from the top of its page, in points. */
+export function readWordTop(pdf: Buffer, escapedWord: string) {
+  const markup = execFileSync('pdftotext', ['-bbox', '-', '-'], { input: pdf, encoding: 'utf8' });
+  const line = markup.split('\n').find((candidate) => candidate.includes(`>${escapedWord}<`));
+  return Number(line?.match(/yMin="([\d.]+)"/)?.[1]);
+}

@@ -1,5 +1,3 @@
-export const APP_TAGLINE = 'Zwölf Abende zwischen den Jahren';
-
 export const SOURCE_STATEMENT =
   'Bräuche und Sagen erzählen wir nach Sammlungen, Nachschlagewerken und Berichten in eigenen Worten. Rituale, Aufgaben und Fragen stammen von uns.';
 

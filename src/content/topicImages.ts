@@ -1,8 +1,8 @@
-import { getNightImages, SCENES } from './images';
+import { CARD_IMAGES, getNightImages } from './images';
 
 /** By the topic names of `LIBRARY`. Each is the picture whose motif comes closest. */
 export const TOPIC_IMAGES: Readonly<Record<string, number>> = {
-  'Name und Herkunft': SCENES.onboarding,
+  'Name und Herkunft': CARD_IMAGES.roots.thumbnail,
   'Gestalten und Sagen': getNightImages(4).tile,
   'Ruhe und Hausregeln': getNightImages(12).tile,
   'Lostage und Orakel': getNightImages(5).tile,

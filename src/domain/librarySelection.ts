@@ -1,6 +1,7 @@
 import { LIBRARY } from '../content/library';
 import type { LoreEntry, Origin } from '../types/content';
 import { formatSource } from './format';
+import { containsTerm, type NormalizedText, normalizeText, parseQuery } from './search/matching';
 
 export const ORIGINS: readonly Origin[] = ['custom', 'symbol', 'modern'];
 
@@ -16,19 +17,23 @@ export type LibraryRow =
 
 export const EMPTY_LIBRARY_FILTER: LibraryFilter = { query: '', origin: null, topic: null };
 
-function getSearchableText(topic: string, { title, text, region, sources }: LoreEntry): string {
-  return [topic, title, text, region, ...sources.map(formatSource)].join('\n');
+function matchesTerms(entry: LoreEntry, topic: string, terms: readonly NormalizedText[]): boolean {
+  if (terms.length === 0) return true;
+  const { title, text, region, sources } = entry;
+  const normalized = normalizeText(
+    [topic, title, text, region, ...sources.map(formatSource)].join(' '),
+  );
+  return terms.every((term) => containsTerm(normalized, term));
 }
 
 /** Each topic that has a matching entry, followed by those entries. */
 export function selectLibraryRows(filter: LibraryFilter): LibraryRow[] {
-  const matchesQuery = (text: string): boolean =>
-    text.toLowerCase().includes(filter.query.toLowerCase());
+  const terms = parseQuery(filter.query);
   return LIBRARY.flatMap(({ topic, entries }): LibraryRow[] => {
     if (filter.topic !== null && filter.topic !== topic) return [];
     const matches = entries
       .filter(({ origin }) => filter.origin === null || origin === filter.origin)
-      .filter((entry) => matchesQuery(getSearchableText(topic, entry)));
+      .filter((entry) => matchesTerms(entry, topic, terms));
     if (matches.length === 0) return [];
     return [
       { kind: 'topic', topic, entryCount: matches.length },

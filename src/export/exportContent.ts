@@ -1,18 +1,11 @@
 // What the text export and the PDF have in common.
-import { getChapter } from '../content/chapters';
 import { ENTRY_TYPE_LABELS, MOON_PHASE_LABELS } from '../content/labels';
 import { formatFullDate, formatNight, formatWeekday } from '../domain/format';
-import { getAnswer, getNightEntry } from '../domain/nightEntries';
+import { getNightEntry } from '../domain/nightEntries';
 import { getNightFacts } from '../domain/nightFacts';
-import { isBlank } from '../domain/text';
 import { findRelease } from '../domain/wishes';
 import type { Cycle } from '../types/cycle';
 import type { JournalEntry } from '../types/journal';
-
-export interface AnsweredQuestion {
-  question: string;
-  answer: string;
-}
 
 /** "Samstag, 26. Dezember 2026" */
 export function formatLongDate(date: string): string {
@@ -35,12 +28,6 @@ export function formatEvening(cycle: Cycle, night: number): string {
   return [formatLongDate(date), mainNight?.name, MOON_PHASE_LABELS[moonPhase]]
     .filter(Boolean)
     .join(' · ');
-}
-
-export function listAnsweredQuestions(cycle: Cycle, night: number): AnsweredQuestion[] {
-  return getChapter(night)
-    .questions.map(({ id, text }) => ({ question: text, answer: getAnswer(cycle, night, id) }))
-    .filter(({ answer }) => !isBlank(answer));
 }
 
 /** Only what was done: an export does not point out what was missed. */

@@ -3,8 +3,9 @@ import { NIGHT_COUNT } from '../constants/limits';
 import { getCard } from '../content/cards';
 import { getChapter } from '../content/chapters';
 import { DEFAULT_CHECKLIST } from '../content/preparation';
+import { listAnsweredQuestions } from '../domain/answers';
+import { getCycleMonth, getMonthNote, listCycleMonths } from '../domain/cycleMonths';
 import { formatFullDate, formatMonthKey, formatNight, formatSeason } from '../domain/format';
-import { getCycleMonthKey, getMonthOfNight } from '../domain/monthMapping';
 import { getNightFacts } from '../domain/nightFacts';
 import { getSeasonDateRange, NIGHT_NUMBERS } from '../domain/season';
 import { formatCount, isBlank } from '../domain/text';
@@ -17,7 +18,6 @@ import {
   formatEntryHeading,
   formatEvening,
   formatLongDate,
-  listAnsweredQuestions,
   listCompletedSteps,
 } from './exportContent';
 
@@ -37,7 +37,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 /** From 21 December through the last month that the cycle covers. */
 export function getCycleTextDateRange(cycle: Cycle): { firstDate: string; lastDate: string } {
-  const lastMonthKey = getCycleMonthKey(cycle, getMonthOfNight(cycle, NIGHT_COUNT));
+  const lastMonthKey = getCycleMonth(cycle, NIGHT_COUNT).monthKey;
   // Dates are compared as strings, so day 31 also ends a shorter month.
   return { firstDate: getSeasonDateRange(cycle.year).firstDate, lastDate: `${lastMonthKey}-31` };
 }
@@ -48,7 +48,7 @@ function createSection(title: string, underline: '=' | '-', blocks: readonly Blo
   return [`\n${title}\n${underline.repeat(title.length)}`, ...blocks];
 }
 
-function createLabelledText(label: string, text = ''): Block[] {
+function createLabelledText(label: string, text: string): Block[] {
   return isBlank(text) ? [] : [`${label}\n${text.trim()}`];
 }
 
@@ -62,7 +62,7 @@ function createNightSection(cycle: Cycle, night: number): Block[] {
     `${formatEvening(cycle, night)}\nSteht für den ${name} (${oldName})`,
     ...createList(listCompletedSteps(cycle, night)),
     ...listAnsweredQuestions(cycle, night).flatMap(({ question, answer }) =>
-      createLabelledText(question, answer),
+      createLabelledText(question.text, answer),
     ),
   ]);
 }
@@ -87,11 +87,9 @@ function createCycleSection(cycle: Cycle): Block[] {
     .filter(({ id }) => !DEFAULT_CHECKLIST.some((item) => item.id === id))
     .map(({ label }) => label);
   const transition = cycle.transition?.text ?? '';
-  const monthNotes = NIGHT_NUMBERS.flatMap((night) => {
-    const month = getMonthOfNight(cycle, night);
-    const label = formatMonthKey(getCycleMonthKey(cycle, month));
-    return createLabelledText(label, cycle.monthNotes[month]?.text);
-  });
+  const monthNotes = listCycleMonths(cycle).flatMap(({ month, monthKey }) =>
+    createLabelledText(formatMonthKey(monthKey), getMonthNote(cycle, month)),
+  );
   return createSection(`Rauhnächte ${formatSeason(cycle.year)}`, '=', [
     ...NIGHT_NUMBERS.flatMap((night) => createNightSection(cycle, night)),
     ...createWishSection(cycle),

@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { AppIdentity } from '../components/about/AppIdentity';
 import { StatementCard } from '../components/about/StatementCard';
-import { HeroScreen, ListGroup, ListRow } from '../components/common';
+import { HeroScreen, HeroTitle, ListGroup, ListRow } from '../components/common';
 import { StanceCard } from '../components/onboarding/StanceCard';
+import { APP_NAME } from '../constants/app';
 import { IMAGE_STATEMENT, SOURCE_STATEMENT } from '../content/about';
 import { SCENES } from '../content/images';
 import { ARCHETYPE_STATEMENT, SOURCES } from '../content/sources';
 
 export function AboutScreen(): ReactElement {
   const navigation = useNavigation();
+  const version = Constants.expoConfig?.version;
   return (
-    <HeroScreen title="Über die App" image={SCENES.onboarding} hero={<AppIdentity />}>
+    <HeroScreen
+      title="Über die App"
+      image={SCENES.onboarding}
+      hero={<HeroTitle overline={version && `Version ${version}`} title={APP_NAME} />}
+    >
       <StanceCard />
       <StatementCard icon="book-outline" label="Die Texte" text={SOURCE_STATEMENT} />
       <StatementCard icon="person-outline" label="Die Archetypen" text={ARCHETYPE_STATEMENT} />

@@ -14,7 +14,7 @@ interface TopicPickerProps {
   onChange: (topic: string | null) => void;
 }
 
-const TILE_WIDTH = 124;
+const TILE_WIDTH = 120;
 const MAX_FONT_SCALE = 1.4;
 const RING_WIDTH = 2;
 
@@ -44,19 +44,19 @@ export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement
             <View style={[styles.tile, { width }]}>
               <Image
                 source={TOPIC_IMAGES[topic]}
-                contentPosition="bottom"
+                contentPosition="top"
                 style={StyleSheet.absoluteFill}
                 alt=""
               />
               <LinearGradient
-                colors={[fixedColors.scrim, fixedColors.scrimClear]}
+                colors={[fixedColors.scrimClear, fixedColors.scrim]}
                 style={styles.scrim}
               />
               <ThemeProvider scheme="dark">
+                <View style={styles.check}>{isSelected && <Icon name="checkmark-circle" />}</View>
                 <AppText variant="tileTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {topic}
                 </AppText>
-                {isSelected && <Icon name="checkmark-circle" />}
               </ThemeProvider>
             </View>
           </Touchable>
@@ -75,12 +75,13 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.transparent,
   },
   tile: {
-    aspectRatio: 0.95,
+    aspectRatio: 0.8,
     justifyContent: 'space-between',
     padding: spacing.sm,
     borderRadius: radii.button,
     overflow: 'hidden',
     backgroundColor: darkColors.background,
   },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  check: { alignItems: 'flex-end' },
+  scrim: { position: 'absolute', bottom: 0, left: 0, right: 0, height: '50%' },
 });

@@ -1,8 +1,9 @@
 import { getChapter } from '../../content/chapters';
+import { listAnsweredQuestions } from '../../domain/answers';
 import { formatNight } from '../../domain/format';
 import { getNightFacts } from '../../domain/nightFacts';
 import type { Cycle } from '../../types/cycle';
-import { formatEvening, listAnsweredQuestions, listCompletedSteps } from '../exportContent';
+import { formatEvening, listCompletedSteps } from '../exportContent';
 import { escapeHtml, renderBlock, renderImage, renderMoon, renderUserText } from './markup';
 import type { PdfAssets } from './pdfAssets';
 
@@ -31,7 +32,7 @@ function renderAnswers(cycle: Cycle, night: number): string[] {
     );
   }
   return answeredQuestions.map(({ question, answer }) =>
-    renderBlock(question, renderUserText(answer)),
+    renderBlock(question.text, renderUserText(answer)),
   );
 }
 

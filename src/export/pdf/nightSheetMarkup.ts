@@ -1,6 +1,6 @@
+import { listAnsweredQuestions } from '../../domain/answers';
 import { formatNight, formatSeason } from '../../domain/format';
 import type { Cycle } from '../../types/cycle';
-import { listAnsweredQuestions } from '../exportContent';
 import { renderDocument } from './markup';
 import { renderNight } from './nightMarkup';
 import type { PdfAssets } from './pdfAssets';

@@ -11,7 +11,6 @@ testFlow('shares the card of night 1 as a picture of 1080 × 1350 pixels', async
   ]);
 
   const image = sharp(await download.path());
-  if (process.env.KEEP) await download.saveAs(process.env.KEEP);
   const { width, height } = await image.metadata();
   assert.deepEqual({ width, height }, { width: 1080, height: 1350 });
   assert.ok((await image.stats()).entropy > 5, 'The picture is nearly blank.');

@@ -6,8 +6,11 @@ import { HeroScreen, HeroTitle, ListGroup, ListRow } from '../components/common'
 import { StanceCard } from '../components/onboarding/StanceCard';
 import { APP_NAME } from '../constants/app';
 import { IMAGE_STATEMENT, SOURCE_STATEMENT } from '../content/about';
-import { SCENES } from '../content/images';
+import { getNightImages } from '../content/images';
 import { ARCHETYPE_STATEMENT, SOURCES } from '../content/sources';
+
+/** Its picture shows the twelve months around their fire. */
+const TWELVE_MONTHS_NIGHT = 9;
 
 export function AboutScreen(): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +18,7 @@ export function AboutScreen(): ReactElement {
   return (
     <HeroScreen
       title="Über die App"
-      image={SCENES.onboarding}
+      image={getNightImages(TWELVE_MONTHS_NIGHT).scene}
       hero={<HeroTitle overline={version && `Version ${version}`} title={APP_NAME} />}
     >
       <StanceCard />

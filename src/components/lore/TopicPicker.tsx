@@ -44,12 +44,12 @@ export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement
             <View style={[styles.tile, { width }]}>
               <Image
                 source={TOPIC_IMAGES[topic]}
-                contentPosition="top"
+                contentPosition="bottom"
                 style={StyleSheet.absoluteFill}
                 alt=""
               />
               <LinearGradient
-                colors={[fixedColors.scrimClear, fixedColors.scrim]}
+                colors={[fixedColors.scrimClear, fixedColors.scrim]} locations={[0, 0.55]}
                 style={styles.scrim}
               />
               <ThemeProvider scheme="dark">

@@ -66,7 +66,7 @@ section > :last-child { margin-bottom: 0; }
 .photos { display: flex; gap: 6pt; margin: 5pt 0 7pt; }
 .photos img { border-radius: 5pt; }
 
-.compact { font-size: 8.5pt; line-height: 1.45; }
+.compact { font-size: 8pt; line-height: 1.45; }
 .compact .opening { display: flex; align-items: center; gap: 18pt; }
 .compact .picture { flex: 0 0 130pt; }
 .compact.night .picture img { height: 130pt; object-position: bottom; }

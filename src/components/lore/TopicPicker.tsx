@@ -49,7 +49,8 @@ export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement
                 alt=""
               />
               <LinearGradient
-                colors={[fixedColors.scrimClear, fixedColors.scrim]} locations={[0, 0.55]}
+                colors={[fixedColors.scrimClear, fixedColors.scrim]}
+                locations={[0, 0.55]}
                 style={styles.scrim}
               />
               <ThemeProvider scheme="dark">

@@ -13,7 +13,8 @@ import { createNightSheetMarkup } from '../src/export/pdf/nightSheetMarkup';
 import type { PrintPhotos } from '../src/export/pdf/pdfAssets';
 import type { Cycle } from '../src/types/cycle';
 import type { JournalEntry } from '../src/types/journal';
-import { createAnsweredCycle, createEntry } from '../test/exportSamples';
+import { createAnsweredCycle } from '../test/exportSamples';
+import { createEntry } from '../test/reviewFixtures';
 import {
   listImageSizes,
   printMarkup,
@@ -101,7 +102,7 @@ test('keeps an empty line within an answer', async () => {
 test('prints a photo and an answer of 5,000 characters whole, without a blank page', async () => {
   const words = createWords(5000);
   const { photos, printPhotos } = await createPhotos(1, 'large');
-  const entry = createEntry({ text: 'Ein Traum mit Foto', night: 2, photos });
+  const entry = createEntry('2026-12-26', 'Ein Traum mit Foto', { night: 2, photos });
 
   const pdf = await printCycle(createAnsweredCycle({ 2: [words.join(' ')] }), [entry], printPhotos);
 
@@ -140,7 +141,7 @@ test('ends no page with a question, wherever the page break falls', async () => 
 test('prints 120 photos without a blank page', async () => {
   const { photos, printPhotos } = await createPhotos(120, 'small');
   const entries = createSequence(30).map((number) =>
-    createEntry({ text: '', photos: photos.slice(number * 4 - 4, number * 4) }),
+    createEntry('2026-12-26', '', { photos: photos.slice(number * 4 - 4, number * 4) }),
   );
 
   const pdf = await printCycle(createAnsweredCycle({}), entries, printPhotos);

@@ -1,5 +1,6 @@
 import { createDraftCycle, createEmptyCycle } from '../../dev/scenarios/sampleCycles';
-import { AFTER_SEASON, createAnsweredCycle, createEntry } from '../../test/exportSamples';
+import { AFTER_SEASON, createAnsweredCycle } from '../../test/exportSamples';
+import { createEntry } from '../../test/reviewFixtures';
 import { getCard } from '../content/cards';
 import { getChapter } from '../content/chapters';
 import { saveChecklistItem, setMonthNote, setTransition } from '../domain/cycleEdits';
@@ -61,10 +62,10 @@ test("holds the user's own checklist items", () => {
 
 test('prints a journal entry with its type, date, night and photo count', () => {
   const photos = [{ id: 'photo', width: 4, height: 3 }];
-  const entry = createEntry({ text: 'Ein Haus.', night: 2, photos });
+  const entry = createEntry('2026-12-26', 'Ein Haus.', { night: 2, photos });
 
   expect(createCycleText(createEmptyCycle(2027), [entry], TODAY)).toContain(
-    'Traum · Samstag, 26. Dezember 2026 · Zweite Nacht\nEin Haus.\n[1 Foto in der App]',
+    'Gedanke · Samstag, 26. Dezember 2026 · Zweite Nacht\nEin Haus.\n[1 Foto in der App]',
   );
 });
 

@@ -62,7 +62,7 @@ function createNightSection(cycle: Cycle, night: number): Block[] {
     `${formatEvening(cycle, night)}\nSteht für den ${name} (${oldName})`,
     ...createList(listCompletedSteps(cycle, night)),
     ...listAnsweredQuestions(cycle, night).flatMap(({ question, answer }) =>
-      createLabelledText(question.text, answer),
+      createLabelledText(question, answer),
     ),
   ]);
 }

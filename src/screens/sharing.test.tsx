@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
-import { createAnsweredCycle, createEntry } from '../../test/exportSamples';
+import { createAnsweredCycle } from '../../test/exportSamples';
 import { advanceTime, press, renderApp, restartApp } from '../../test/renderApp';
+import { createEntry } from '../../test/reviewFixtures';
 import { getChapter } from '../content/chapters';
 import type { JournalEntry } from '../types/journal';
 
@@ -113,12 +114,12 @@ describe('export of a cycle', () => {
   }
 
   const DATED_ENTRIES = [
-    createEntry({ date: '2026-12-20', text: 'Marke-davor' }),
-    createEntry({ date: '2026-12-21', text: 'Marke-Thomas' }),
-    createEntry({ date: '2026-12-26', text: 'Marke-Nacht', night: 2 }),
-    createEntry({ date: '2027-01-06', text: 'Marke-Dreikoenig' }),
-    createEntry({ date: '2027-12-31', text: 'Marke-Silvester', night: 8 }),
-    createEntry({ date: '2028-01-01', text: 'Marke-danach' }),
+    createEntry('2026-12-20', 'Marke-davor'),
+    createEntry('2026-12-21', 'Marke-Thomas'),
+    createEntry('2026-12-26', 'Marke-Nacht', { night: 2 }),
+    createEntry('2027-01-06', 'Marke-Dreikoenig'),
+    createEntry('2027-12-31', 'Marke-Silvester', { night: 8 }),
+    createEntry('2028-01-01', 'Marke-danach'),
   ];
 
   test('the text holds the entries from 21 December through the last month, in order', async () => {
@@ -144,7 +145,7 @@ describe('export of a cycle', () => {
 
   test('the PDF names a photo whose file is missing', async () => {
     const photos = [{ id: 'missing', width: 4, height: 3 }];
-    const { printing } = await openCycle([createEntry({ text: 'Schnee', photos })]);
+    const { printing } = await openCycle([createEntry('2026-12-26', 'Schnee', { photos })]);
 
     await press('Als PDF exportieren');
 
@@ -154,12 +155,40 @@ describe('export of a cycle', () => {
   test('shows which photo the PDF export is reading', async () => {
     const services = createFakeServices();
     const photos = [services.photos.createSamplePhoto(), services.photos.createSamplePhoto()];
-    await openCycle([createEntry({ text: 'Schnee', photos })], services);
+    await openCycle([createEntry('2026-12-26', 'Schnee', { photos })], services);
     jest.spyOn(services.photos, 'readBase64ForPrint').mockReturnValue(new Promise(() => undefined));
 
     await press('Als PDF exportieren');
 
     expect(screen.getByText('Foto 1 von 2 …')).toBeOnTheScreen();
+  });
+
+  test('a failed print shows a toast and writes nothing', async () => {
+    const { printing, storage } = await openCycle();
+    printing.shouldFail = true;
+
+    await press('Als PDF exportieren');
+
+    expect(screen.getByText(/Das PDF ließ sich nicht erstellen/)).toBeOnTheScreen();
+    expect(storage.writes).toEqual([]);
+  });
+
+  test('a full disk shows a toast for the text', async () => {
+    const { fileSystem } = await openCycle();
+    fileSystem.shouldFail = true;
+
+    await press('Als Text exportieren');
+
+    expect(screen.getByText(/Der Text ließ sich nicht exportieren/)).toBeOnTheScreen();
+  });
+
+  test('the complete text holds the entries of every date once', async () => {
+    const services = await openCycle(DATED_ENTRIES);
+    await restartApp(services, { path: '/archive' });
+
+    await press('Alles als Text exportieren');
+
+    expect(listMarkers(services)).toEqual(DATED_ENTRIES.map(({ text }) => text));
   });
 
   test('a double tap shares once', async () => {

@@ -32,7 +32,7 @@ function renderAnswers(cycle: Cycle, night: number): string[] {
     );
   }
   return answeredQuestions.map(({ question, answer }) =>
-    renderBlock(question.text, renderUserText(answer)),
+    renderBlock(question, renderUserText(answer)),
   );
 }
 

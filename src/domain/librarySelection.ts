@@ -1,7 +1,7 @@
 import { LIBRARY } from '../content/library';
 import type { LoreEntry, Origin } from '../types/content';
 import { formatSource } from './format';
-import { containsTerm, type NormalizedText, normalizeText, parseQuery } from './search/matching';
+import { containsTerm, normalizeText, parseQuery, type SearchTerm } from './search/matching';
 
 export const ORIGINS: readonly Origin[] = ['custom', 'symbol', 'modern'];
 
@@ -17,7 +17,7 @@ export type LibraryRow =
 
 export const EMPTY_LIBRARY_FILTER: LibraryFilter = { query: '', origin: null, topic: null };
 
-function matchesTerms(entry: LoreEntry, topic: string, terms: readonly NormalizedText[]): boolean {
+function matchesTerms(entry: LoreEntry, topic: string, terms: readonly SearchTerm[]): boolean {
   if (terms.length === 0) return true;
   const { title, text, region, sources } = entry;
   const normalized = normalizeText(

@@ -15,6 +15,7 @@ import {
 import { ILLUSTRATIONS } from '../content/images';
 import { useServices, useStores } from '../contexts/AppContext';
 import { useBackupData } from '../hooks/useBackupData';
+import { useFileShare } from '../hooks/useFileShare';
 import { useUnreadableValues } from '../hooks/useUnreadableValues';
 import { exportUnreadableValues, removeDamagedValues } from '../stores/unreadableValues';
 
@@ -27,27 +28,32 @@ export function RecoveryScreen(): ReactElement {
   // Loading everything finds the values that no screen has needed yet.
   const isLoaded = useBackupData() !== null;
   const values = useUnreadableValues();
-  const [isExporting, setIsExporting] = useState(false);
+  const { isSharing, shareFile } = useFileShare();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const handleExport = async (): Promise<void> => {
-    setIsExporting(true);
-    try {
-      const { uri, failedCount } = await exportUnreadableValues(stores, services);
-      await services.sharing.shareFile(uri, { mimeType: 'application/json', title: 'Rohdaten' });
-      if (failedCount > 0) {
+    let isIncomplete = false;
+    await shareFile({
+      mimeType: 'application/json',
+      title: 'Rohdaten',
+      async createFile() {
+        const { uri, failedCount } = await exportUnreadableValues(stores, services);
+        isIncomplete = failedCount > 0;
+        return uri;
+      },
+      onError() {
+        isIncomplete = false;
         Toast.show({
-          type: 'info',
-          text1: 'In der Datei fehlt, was der Speicher nicht herausgibt. Starte das Telefon neu.',
+          type: 'error',
+          text1: 'Der Export hat nicht geklappt. Prüfe den freien Speicher und versuche es erneut.',
         });
-      }
-    } catch {
-      Toast.show({
-        type: 'error',
-        text1: 'Der Export hat nicht geklappt. Prüfe den freien Speicher und versuche es erneut.',
-      });
-    }
-    setIsExporting(false);
+      },
+    });
+    if (!isIncomplete) return;
+    Toast.show({
+      type: 'info',
+      text1: 'In der Datei fehlt, was der Speicher nicht herausgibt. Starte das Telefon neu.',
+    });
   };
 
   const handleRemove = (): void => {
@@ -80,7 +86,7 @@ export function RecoveryScreen(): ReactElement {
         <Button
           label="Rohdaten exportieren"
           icon="share-outline"
-          busy={isExporting}
+          busy={isSharing}
           onPress={() => void handleExport()}
         />
       }

@@ -21,7 +21,9 @@ const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
 const END_RECORD = { signature: 0x06054b50, size: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
+const EXTRA_FIELD_HEADER_SIZE = 4;
 const ZIP64_FIELD_ID = 1;
+const ZIP64_VALUE_NAMES = ['size', 'compressedSize', 'headerOffset'] as const;
 /** In a 32-bit field, it says that the value is in a ZIP64 record. */
 const ZIP64_MARKER = 0xffffffff;
 const MAX_COMMENT_SIZE = 0xffff;
@@ -76,20 +78,20 @@ function locateDirectory(reader: FileReader): { offset: number; size: number } {
   return { size: readUint64(zip64End, 40), offset: readUint64(zip64End, 48) };
 }
 
+function findZip64ValueOffset(extraFields: DataView): number {
+  let offset = 0;
+  while (extraFields.getUint16(offset, true) !== ZIP64_FIELD_ID) {
+    offset += EXTRA_FIELD_HEADER_SIZE + extraFields.getUint16(offset + 2, true);
+  }
+  return offset + EXTRA_FIELD_HEADER_SIZE;
+}
+
 /** Replaces each marked value of `entry` with its value from the ZIP64 field in `extraFields`. */
 function applyZip64Field(entry: ZipEntry, extraFields: DataView): void {
-  let offset = 0;
-  for (const name of ['size', 'compressedSize', 'headerOffset'] as const) {
-    if (entry[name] !== ZIP64_MARKER) continue;
-    if (offset === 0) {
-      while (extraFields.getUint16(offset, true) !== ZIP64_FIELD_ID) {
-        offset += 4 + extraFields.getUint16(offset + 2, true);
-      }
-      offset += 4;
-    }
-    entry[name] = readUint64(extraFields, offset);
-    offset += 8;
-  }
+  const markedNames = ZIP64_VALUE_NAMES.filter((name) => entry[name] === ZIP64_MARKER);
+  markedNames.forEach((name, index) => {
+    entry[name] = readUint64(extraFields, findZip64ValueOffset(extraFields) + 8 * index);
+  });
 }
 
 /** Goes by the directory's size, since some programs let the 16-bit entry count overflow. */

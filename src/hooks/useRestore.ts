@@ -4,6 +4,7 @@ import { useServices, useStores } from '../contexts/AppContext';
 import { type BackupErrorCode, getBackupErrorCode } from '../export/backup/backupError';
 import type { TaskOptions } from '../export/backup/processFiles';
 import { type Backup, readBackup } from '../export/backup/readBackup';
+import { selectCurrentCycle } from '../stores/cycleStore';
 import { restoreBackup } from '../stores/restoreBackup';
 import { type CancellableTask, useCancellableTask } from './useCancellableTask';
 
@@ -50,12 +51,15 @@ export function useRestore(): Restore {
   }
 
   async function mergeIntoStores(verifiedBackup: Backup, options: TaskOptions): Promise<void> {
+    const startedInOnboarding = selectCurrentCycle(stores.cycles.getState()) === null;
     setFailure(null);
     try {
       await restoreBackup(stores, services, verifiedBackup, options);
       setIsRestored(true);
       // A restored cycle ends onboarding, which closes the screen before it can say so.
-      Toast.show({ type: 'success', text1: 'Deine Sicherung ist eingespielt.' });
+      if (startedInOnboarding) {
+        Toast.show({ type: 'success', text1: 'Deine Sicherung ist eingespielt.' });
+      }
     } catch (error) {
       setFailure(getBackupErrorCode(error) ?? 'writeFailed');
     }

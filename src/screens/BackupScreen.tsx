@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { BackupSummaryCard } from '../components/backup/BackupSummaryCard';
 import { formatLastBackup } from '../components/backup/backupTexts';
 import { CreationOutcomeNotice } from '../components/backup/CreationOutcomeNotice';
@@ -20,6 +21,7 @@ import { listYears } from '../domain/backupData';
 import { useBackupCreation } from '../hooks/useBackupCreation';
 import { useBackupData } from '../hooks/useBackupData';
 import { useSetting } from '../hooks/useSettings';
+import { spacing } from '../theme';
 
 export function BackupScreen(): ReactElement {
   const data = useBackupData();
@@ -40,7 +42,7 @@ export function BackupScreen(): ReactElement {
           <TaskProgress label="Sicherung wird erstellt" percent={percent} onCancel={cancel} />
         ) : (
           <>
-            <AppText variant="caption" color="textSecondary" centered>
+            <AppText variant="caption" color="textSecondary" centered style={styles.lastBackup}>
               {formatLastBackup(lastBackupAt)}
             </AppText>
             {!sharedYears && (
@@ -61,7 +63,7 @@ export function BackupScreen(): ReactElement {
         text={
           sharedYears
             ? 'Deine Daten sind zu groß für eine einzige Datei. Sichere die Jahre nacheinander.'
-            : 'Wünsche, Nächte, Journal und Fotos. Bewahre sie außerhalb deines Telefons auf.'
+            : 'Wünsche, Nächte, Journal und Fotos. Bewahre die Datei außerhalb deines Telefons auf.'
         }
       />
       {outcome && <CreationOutcomeNotice outcome={outcome} />}
@@ -92,3 +94,7 @@ export function BackupScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  lastBackup: { marginBottom: spacing.xs },
+});

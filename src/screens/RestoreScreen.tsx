@@ -84,12 +84,12 @@ export function RestoreScreen(): ReactElement {
         <ListRow
           icon="add-outline"
           label="Ergänzt, was fehlt"
-          detail="Deine Einträge auf diesem Telefon bleiben."
+          detail="Deine Einträge hier bleiben."
         />
         <ListRow
           icon="copy-outline"
           label="Der neuere Text gilt"
-          detail="Die frühere Fassung findest du im Journal."
+          detail="Der ältere kommt ins Journal."
         />
         <ListRow
           icon="mail-outline"

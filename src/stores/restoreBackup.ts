@@ -42,22 +42,29 @@ async function writePhotos(
   }
 }
 
-/** The items of `merged` that are not, by identity, among `stored`. */
-function listChanges<Item>(stored: readonly Item[], merged: readonly Item[]): Item[] {
-  const storedItems = new Set(stored);
-  return merged.filter((item) => !storedItems.has(item));
+/** Returns `items` without `excluded`, compared by identity. */
+function excludeItems<Item>(items: readonly Item[], excluded: readonly Item[]): Item[] {
+  const excludedItems = new Set(excluded);
+  return items.filter((item) => !excludedItems.has(item));
 }
 
-async function saveEntries(stores: Stores, changedEntries: JournalEntry[]): Promise<void> {
+async function saveEntries(
+  stores: Stores,
+  storedEntries: readonly JournalEntry[],
+  mergedEntries: readonly JournalEntry[],
+): Promise<void> {
   const journal = stores.journal.getState();
+  const changedEntries = excludeItems(mergedEntries, storedEntries);
   const addedEntries = changedEntries.filter(({ id }) => !journal.findRecord(id));
-  const replacingEntries = listChanges(addedEntries, changedEntries);
   // The added entries include the losing versions, so they are stored before anything is replaced.
   await journal.saveRecords(addedEntries);
-  if (replacingEntries.length === 0) return;
+
   // A save deletes the photos that it drops, unless another entry of the same save names them.
-  const entriesWithPhotos = addedEntries.filter(({ photos }) => photos.length > 0);
-  await journal.saveRecords([...replacingEntries, ...entriesWithPhotos]);
+  const replacedEntries = excludeItems(storedEntries, mergedEntries);
+  const photoIds = new Set(replacedEntries.flatMap(({ photos }) => photos.map(({ id }) => id)));
+  const photoOwners = mergedEntries.filter(({ photos }) => photos.some(({ id }) => photoIds.has(id)));
+  const replacingEntries = excludeItems(changedEntries, addedEntries);
+  await journal.saveRecords([...new Set([...replacingEntries, ...photoOwners])]);
 }
 
 async function saveMergedData(
@@ -69,13 +76,13 @@ async function saveMergedData(
   if (merged.settings !== stored.settings) {
     stores.settings.getState().updateSettings(selectPortableSettings(merged.settings));
   }
-  await saveEntries(stores, listChanges(stored.entries, merged.entries));
-  await stores.cardNotes.getState().saveRecords(listChanges(stored.cardNotes, merged.cardNotes));
-  if (listChanges(stored.board, merged.board).length > 0) {
+  await saveEntries(stores, stored.entries, merged.entries);
+  await stores.cardNotes.getState().saveRecords(excludeItems(merged.cardNotes, stored.cardNotes));
+  if (excludeItems(merged.board, stored.board).length > 0) {
     stores.board.getState().saveItems([...merged.board]);
   }
   // Last, since a current cycle ends onboarding, from where an interrupted restore is repeated.
-  stores.cycles.getState().saveCycles(listChanges(stored.cycles, merged.cycles));
+  stores.cycles.getState().saveCycles(excludeItems(merged.cycles, stored.cycles));
 }
 
 /**

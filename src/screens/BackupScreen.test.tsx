@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+import { strFromU8, strToU8 } from 'fflate';
+import { createSealedCycle } from '../../dev/scenarios/sampleCycles';
+import { createFakeServices } from '../../dev/services.fake';
+import {
+  createBackupBytes,
+  createDevice,
+  createEntry,
+  createPhoto,
+} from '../../test/backupDevice';
+import { advanceTime, press, readStores, renderApp } from '../../test/renderApp';
+import { createSequence } from '../domain/arrays';
+import { BACKUP_LIMITS } from '../export/backup/limits';
+import { formatKey } from '../storage/keys';
+
+const now = '2027-01-05T20:00';
+const cycles = [createSealedCycle(2027, () => 0.5)];
+const data = { cycles, entries: [createEntry('a', { photos: [createPhoto('p')] })] };
+const DAMAGED_KEY = formatKey('journal/2026-11');
+const DAMAGED_VALUE = '[{"text":"Äpfel 🌙';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function openBackup(deviceData = data) {
+  const services = await createDevice(deviceData);
+  return renderApp({ services, path: '/backup' });
+}
+
+async function pickFile(services, bytes: Uint8Array) {
+  services.fileSystem.fileToPick = { name: 'umbenannt.bin', bytes };
+  await press('Datei wählen');
+}
+
+async function openWithDamagedMonth(path: string) {
+  const services = await createDevice(data);
+  services.storage.values.set(DAMAGED_KEY, DAMAGED_VALUE);
+  return renderApp({ services, path });
+}
+
+describe('creating a backup', () => {
+  test('says that the file is not encrypted', async () => {
+    await openBackup();
+
+    expect(screen.getByText(/nicht verschlüsselt/)).toBeOnTheScreen();
+  });
+
+  test('shares one ZIP file, which outlives the share sheet', async () => {
+    const { sharing, fileSystem } = await openBackup();
+
+    await press('Sicherung erstellen');
+
+    expect(sharing.sharedFiles).toMatchObject([{ name: 'Zwoelfnacht-Sicherung-2027-01-05.zip' }]);
+    expect([...fileSystem.files.values()]).toEqual([sharing.sharedFiles[0].bytes]);
+  });
+
+  test('shows when the last one was made', async () => {
+    await openBackup();
+
+    await press('Sicherung erstellen');
+
+    expect(screen.getByText('Zuletzt am 5. Januar 2027')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled while it shows its progress', async () => {
+    const { photos, sharing } = await openBackup();
+    photos.readBytes = () => new Promise((resolve) => setTimeout(resolve, 500, new Uint8Array(1)));
+    await press('Sicherung erstellen');
+    expect(screen.getByRole('progressbar', { name: 'Sicherung wird erstellt' })).toBeOnTheScreen();
+
+    await press('Abbrechen');
+    await advanceTime(1000);
+
+    expect(sharing.sharedFiles).toEqual([]);
+  });
+
+  test('reports a full disk and does not count as a backup', async () => {
+    const services = await openBackup();
+    services.fileSystem.shouldFail = true;
+
+    await press('Sicherung erstellen');
+
+    expect(screen.getByText(/ließ sich nicht schreiben/)).toBeOnTheScreen();
+    expect(screen.getByText('Noch keine Sicherung')).toBeOnTheScreen();
+  });
+
+  test('says that a backup with a missing photo is incomplete', async () => {
+    const { photos } = await openBackup();
+    await photos.remove(['p']);
+
+    await press('Sicherung erstellen');
+
+    expect(screen.getByText(/unvollständig: 1 Foto war/)).toBeOnTheScreen();
+  });
+
+  test('says that a backup with a damaged month is incomplete', async () => {
+    await openWithDamagedMonth('/backup');
+
+    await press('Sicherung erstellen');
+
+    expect(screen.getByText(/unvollständig: 1 gespeicherter Bereich/)).toBeOnTheScreen();
+  });
+
+  test('writes one file per year beyond the limits', async () => {
+    jest.replaceProperty(BACKUP_LIMITS, 'fileCount', 8);
+    const entries = createSequence(2).map((number) =>
+      createEntry(`e${number}`, { date: `${2025 + number}-01-02`, photos: [createPhoto(`p${number}`)] }),
+    );
+    const { sharing } = await openBackup({ cycles, entries });
+
+    await press('Sicherung erstellen');
+    await press('Jahr 2027 sichern');
+    expect(screen.getByText('Noch keine Sicherung')).toBeOnTheScreen();
+    await press('Jahr 2026 sichern');
+
+    expect(sharing.sharedFiles).toHaveLength(2);
+    expect(screen.getByText('Zuletzt am 5. Januar 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  async function pickInOnboarding(bytes?: Uint8Array) {
+    const pickedBytes = bytes ?? (await createBackupBytes(await createDevice(data)));
+    const services = await renderApp({ now });
+    await press('Sicherung einspielen');
+    await pickFile(services, pickedBytes);
+    return services;
+  }
+
+  test('shows what the file holds before anything changes', async () => {
+    const services = await pickInOnboarding();
+
+    expect(screen.getByLabelText('1 Eintrag')).toBeOnTheScreen();
+    expect((await readStores(services)).entries).toEqual([]);
+  });
+
+  test('ends onboarding with the restored data', async () => {
+    const services = await pickInOnboarding();
+
+    await press('Jetzt einspielen');
+
+    expect(await readStores(services)).toMatchObject(data);
+    expect(screen.getByText('Deine Sicherung ist eingespielt.')).toBeOnTheScreen();
+    expect(screen.queryByText('Keine Vorhersage')).toBeNull();
+  });
+
+  test('deletes the picked copy on leaving', async () => {
+    const services = await pickInOnboarding();
+
+    await press('Zurück');
+
+    expect(services.fileSystem.files.size).toBe(0);
+  });
+
+  test.each([
+    ['an empty file', new Uint8Array(), /Die Datei ist leer/],
+    ['a truncated backup', strToU8('PK\x03\x04 data/settings.json'), /ihr Ende fehlt/],
+    ['the text export', strToU8('Rauhnächte 2026/27'), /keine Sicherung von Zwölfnacht/],
+  ])('names the cause for %s', async (_, bytes, message) => {
+    await pickInOnboarding(bytes);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('can be repeated after a full disk', async () => {
+    const services = await pickInOnboarding();
+    jest.spyOn(services.photos, 'writeBytes').mockRejectedValueOnce(new Error('disk full'));
+    await press('Jetzt einspielen');
+    expect(screen.getByText(/Das Einspielen hat nicht geklappt/)).toBeOnTheScreen();
+
+    await press('Jetzt einspielen');
+
+    expect(services.photos.getStoredIds()).toEqual(['p']);
+  });
+});
+
+describe('unreadable data', () => {
+  test('is announced where it is found', async () => {
+    await openWithDamagedMonth('/journal');
+
+    expect(screen.getByText(/„Journal, November 2026“ lässt sich nicht lesen/)).toBeOnTheScreen();
+  });
+
+  test('leads from onboarding to the recovery screen', async () => {
+    const services = createFakeServices();
+    services.storage.values.set('zwoelfnacht:v99:cycle/2027', '{}');
+    await renderApp({ now, services });
+
+    await press('Daten retten');
+
+    expect(screen.getByText(/Aus einer neueren Version/)).toBeOnTheScreen();
+  });
+
+  test('is exported as it is stored', async () => {
+    const { sharing } = await openWithDamagedMonth('/recovery');
+
+    await press('Rohdaten exportieren');
+
+    expect(JSON.parse(strFromU8(sharing.sharedFiles[0].bytes))).toEqual([
+      { key: DAMAGED_KEY, reason: 'damaged', rawValue: DAMAGED_VALUE },
+    ]);
+  });
+
+  test('is deleted on request only if it is damaged', async () => {
+    const services = await createDevice(data);
+    services.storage.values.set(DAMAGED_KEY, DAMAGED_VALUE);
+    services.storage.failingReadKeys.add(formatKey('journal/2026-12'));
+    await renderApp({ services, path: '/recovery' });
+
+    await press('Beschädigtes löschen');
+    await press('Endgültig löschen');
+
+    expect(services.storage.writes).toEqual([{ key: DAMAGED_KEY, value: null }]);
+  });
+});

@@ -2,12 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 import { createSealedCycle } from '../../dev/scenarios/sampleCycles';
 import { createFakeServices } from '../../dev/services.fake';
-import {
-  createBackupBytes,
-  createDevice,
-  createEntry,
-  createPhoto,
-} from '../../test/backupDevice';
+import { createBackupBytes, createDevice, createEntry, createPhoto } from '../../test/backupDevice';
 import { advanceTime, press, readStores, renderApp } from '../../test/renderApp';
 import { createSequence } from '../domain/arrays';
 import { BACKUP_LIMITS } from '../export/backup/limits';
@@ -103,7 +98,10 @@ describe('creating a backup', () => {
   test('writes one file per year beyond the limits', async () => {
     jest.replaceProperty(BACKUP_LIMITS, 'fileCount', 8);
     const entries = createSequence(2).map((number) =>
-      createEntry(`e${number}`, { date: `${2025 + number}-01-02`, photos: [createPhoto(`p${number}`)] }),
+      createEntry(`e${number}`, {
+        date: `${2025 + number}-01-02`,
+        photos: [createPhoto(`p${number}`)],
+      }),
     );
     const { sharing } = await openBackup({ cycles, entries });
 

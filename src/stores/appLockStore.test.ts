@@ -143,7 +143,9 @@ test('a closed system dialog no longer delays the lock', async () => {
 });
 
 test('a cancelled passcode screen does not open the prompt again', async () => {
-  const { device, lock, setAppState } = await startLock({ device: createDeviceWithResult('failed') });
+  const { device, lock, setAppState } = await startLock({
+    device: createDeviceWithResult('failed'),
+  });
 
   const prompt = lock.unlock();
   await setAppState('background');

@@ -116,7 +116,8 @@ test.each([[[2026, 2027]], [[2027, 2026]]])(
     });
     const target = await createDevice();
 
-    for (const year of years) await restoreBackupBytes(target, await createBackupBytes(source, { year }));
+    for (const year of years)
+      await restoreBackupBytes(target, await createBackupBytes(source, { year }));
 
     expect(await readDevice(target)).toEqual(await readDevice(source));
   },

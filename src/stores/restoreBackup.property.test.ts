@@ -64,7 +64,9 @@ test('after a restore the photo files are exactly those of both sides', () =>
     fc.asyncProperty(...twoDevices, async (sourceData, targetData) => {
       const { result, initialTarget } = await restoreOnto(sourceData, targetData);
 
-      const sides = await Promise.all([initialTarget, await createDevice(sourceData)].map(readDevice));
+      const sides = await Promise.all(
+        [initialTarget, await createDevice(sourceData)].map(readDevice),
+      );
       expect(result.photoFiles).toEqual(new Map(sides.flatMap((side) => [...side.photoFiles])));
     }),
     PARAMETERS,

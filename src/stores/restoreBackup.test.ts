@@ -25,7 +25,10 @@ const PHOTO_ENTRIES = createSequence(3).map((number) =>
 );
 
 async function restoreFrom(sourceData, target, settings?) {
-  await restoreBackupBytes(target, await createBackupBytes(await createDevice(sourceData, settings)));
+  await restoreBackupBytes(
+    target,
+    await createBackupBytes(await createDevice(sourceData, settings)),
+  );
   return readStores(target);
 }
 
@@ -42,7 +45,10 @@ test('3 entries with 12 photos arrive on an empty install with equal bytes', asy
 test('an older backup with 2 entries removes none of the 10 on the device', async () => {
   const entries = createSequence(10).map((number) => createEntry(`entry-${number}`));
 
-  const result = await restoreFrom({ entries: entries.slice(0, 2) }, await createDevice({ entries }));
+  const result = await restoreFrom(
+    { entries: entries.slice(0, 2) },
+    await createDevice({ entries }),
+  );
 
   expect(result.entries).toEqual(entries);
 });
@@ -62,7 +68,10 @@ test('a cycle fresh from onboarding takes the choices of the backup', async () =
   const choices = { startDay: 25, nightOneMonth: 'mar' };
   const target = await createDevice({ cycles: [{ ...createEmptyCycle(2027), updatedAt: LATER }] });
 
-  const { cycles } = await restoreFrom({ cycles: [{ ...createDraftCycle(2027, 2), ...choices }] }, target);
+  const { cycles } = await restoreFrom(
+    { cycles: [{ ...createDraftCycle(2027, 2), ...choices }] },
+    target,
+  );
 
   expect(cycles).toMatchObject([choices]);
 });

@@ -62,7 +62,9 @@ async function saveEntries(
   // A save deletes the photos that it drops, unless another entry of the same save names them.
   const replacedEntries = excludeItems(storedEntries, mergedEntries);
   const photoIds = new Set(replacedEntries.flatMap(({ photos }) => photos.map(({ id }) => id)));
-  const photoOwners = mergedEntries.filter(({ photos }) => photos.some(({ id }) => photoIds.has(id)));
+  const photoOwners = mergedEntries.filter(({ photos }) =>
+    photos.some(({ id }) => photoIds.has(id)),
+  );
   const replacingEntries = excludeItems(changedEntries, addedEntries);
   await journal.saveRecords([...new Set([...replacingEntries, ...photoOwners])]);
 }

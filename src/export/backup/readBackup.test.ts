@@ -31,11 +31,16 @@ function mapFiles(transform: (name: string, bytes: Uint8Array) => [string, Uint8
 }
 
 function replaceText(name: string, search: string | RegExp, replacement: string) {
-  return zipSync({ ...files, [name]: strToU8(strFromU8(files[name]).replace(search, replacement)) });
+  return zipSync({
+    ...files,
+    [name]: strToU8(strFromU8(files[name]).replace(search, replacement)),
+  });
 }
 
 function removeFile(removedName: string) {
-  return zipSync(Object.fromEntries(Object.entries(files).filter(([name]) => name !== removedName)));
+  return zipSync(
+    Object.fromEntries(Object.entries(files).filter(([name]) => name !== removedName)),
+  );
 }
 
 /** Deflates with the sizes in data descriptors, as the Finder does. */
@@ -98,7 +103,9 @@ test.each([
 
   await restoreBackupBytes(device, createBytes());
 
-  expect(await readDevice(device)).toEqual(await readDevice(await createDevice({ entries: [ENTRY] })));
+  expect(await readDevice(device)).toEqual(
+    await readDevice(await createDevice({ entries: [ENTRY] })),
+  );
 });
 
 test.each([

@@ -125,4 +125,12 @@ export const SHOTS: Shot[] = [
     prepare: pressButtons('Eintrag löschen'),
   },
   { name: 'journal-entry-missing', route: '/journal/2026-12-01/unknown', options: season },
+  { name: 'journal-dream-prompt', route: '/', options: season },
+  {
+    name: 'journal-night-entries',
+    route: '/nights/4',
+    options: season,
+    prepare: (page) =>
+      page.getByRole('button', { name: /^28\. Dezember 2026/ }).scrollIntoViewIfNeeded(),
+  },
 ];

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
@@ -61,6 +62,22 @@ describe('writing', () => {
 
     expect(await readEntries(services)).toMatchObject([
       { type: 'dream', date: '2026-12-27', night: 3, text: 'Ein Haus' },
+    ]);
+  });
+
+  test('a dream link starts another entry while an earlier one is still open', async () => {
+    const addEventListener = jest.spyOn(Linking, 'addEventListener');
+    const services = await openNewEntry('/journal/new?type=dream');
+    fireEvent.changeText(screen.getByLabelText(FIELD), 'Gestern');
+    services.clock.setNow('2026-12-28T09:00');
+
+    const handleLink = addEventListener.mock.lastCall?.[1];
+    await act(async () => handleLink?.({ url: 'zwoelfnacht://journal/new?type=dream' }));
+    await typeText(FIELD, 'Heute');
+
+    expect(await readEntries(services)).toMatchObject([
+      { night: 4, text: 'Heute' },
+      { night: 3, text: 'Gestern' },
     ]);
   });
 

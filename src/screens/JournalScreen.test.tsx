@@ -149,6 +149,40 @@ describe('the calendar', () => {
   });
 });
 
+describe('during the nights', () => {
+  test('Home leads to a dream of the current night in the morning', async () => {
+    const services = await renderApp({ now: '2026-12-27T07:00', scenario: 'sealed' });
+
+    await press('Traum notieren');
+    await typeText('Dein Eintrag', 'Ein Haus');
+
+    expect((await readStores(services)).entries).toMatchObject([{ type: 'dream', night: 3 }]);
+  });
+
+  test.each(['2026-12-24T07:00', '2026-12-27T12:00', '2027-01-06T07:00'])(
+    'Home asks for no dream at %s',
+    async (now) => {
+      await renderApp({ now, scenario: 'sealed' });
+
+      expect(screen.queryByText('Traum notieren')).toBeNull();
+    },
+  );
+
+  test('a night lists the entry that was added from it', async () => {
+    await renderApp({ now: '2026-12-30T20:00', scenario: 'sealed', path: '/nights/2' });
+
+    await press('Neuer Eintrag');
+    await typeText('Dein Eintrag', 'Nachgetragen');
+    await press('Fertig');
+
+    expect(
+      screen.getByRole('button', {
+        name: '25. Dezember 2026, Gedanke · Zweite Nacht, Nachgetragen',
+      }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('search', () => {
   const now = new Date(NOW);
   const completeCycle = createCompleteCycle(2027, now, createFakeRandom().getFraction);

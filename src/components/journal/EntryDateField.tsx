@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { getMonthKey, toDateString } from '../../domain/calendar';
-import { formatFullDate, formatWeekday } from '../../domain/format';
+import { formatFullDate, formatShortDay, formatWeekday } from '../../domain/format';
 import { useNow } from '../../hooks/useNow';
 import { sizes, spacing } from '../../theme';
 import { AppText, Icon, Sheet, Touchable } from '../common';
@@ -9,10 +9,12 @@ import { MonthCalendar } from './MonthCalendar';
 
 interface EntryDateFieldProps {
   date: string;
+  /** Abbreviates the month, to leave room for a neighbour on a small phone. */
+  isCompact: boolean;
   onChange: (date: string) => void;
 }
 
-export function EntryDateField({ date, onChange }: EntryDateFieldProps): ReactElement {
+export function EntryDateField({ date, isCompact, onChange }: EntryDateFieldProps): ReactElement {
   const today = toDateString(useNow());
   /** The month in the sheet, or null while the sheet is closed. */
   const [monthKey, setMonthKey] = useState<string | null>(null);
@@ -34,7 +36,7 @@ export function EntryDateField({ date, onChange }: EntryDateFieldProps): ReactEl
           {date === today ? 'Heute' : formatWeekday(date)}
         </AppText>
         <AppText variant="heading">
-          {formatFullDate(date)}{' '}
+          {isCompact ? `${formatShortDay(date)} ${date.slice(0, 4)}` : formatFullDate(date)}{' '}
           <Icon name="chevron-down" size={sizes.iconSmall} color="textSecondary" />
         </AppText>
       </Touchable>

@@ -80,6 +80,7 @@ export function EntryForm({ initialEntry, isNew }: EntryFormProps): ReactElement
       <View style={styles.dateRow}>
         <EntryDateField
           date={entry.date}
+          isCompact={seasonYear !== null}
           onChange={(date) =>
             void editor.updateEntry((current) => setEntryDate(current, date, cycle))
           }

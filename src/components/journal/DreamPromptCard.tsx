@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatNight } from '../../domain/format';
 import { getCurrentNight } from '../../domain/season';
 import { useCurrentCycle } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
@@ -14,16 +13,13 @@ const MORNING_END_HOUR = 12;
 export function DreamPromptCard(): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
-  const night = getCurrentNight(useCurrentCycle(), now);
+  const isDuringNights = getCurrentNight(useCurrentCycle(), now) !== null;
   const isMorning = now.getHours() >= MORNING_START_HOUR && now.getHours() < MORNING_END_HOUR;
-  if (night === null || !isMorning) return null;
+  if (!isDuringNights || !isMorning) return null;
 
   return (
     <Card>
-      <CardCaption
-        icon={ENTRY_TYPE_ICONS.dream}
-        label={`Der Morgen danach · ${formatNight(night)}`}
-      />
+      <CardCaption icon={ENTRY_TYPE_ICONS.dream} label="Guten Morgen" />
       <AppText variant="heading" centered>
         Hast du etwas geträumt?
       </AppText>

@@ -27,6 +27,8 @@ async function restartWithValues(
 }
 
 export const SHOTS: Shot[] = [
+  { name: 'backup-home-offer', route: '/', options, height: 1300 },
+  { name: 'backup-home-settings', route: '/settings', options, height: 1300 },
   { name: 'backup-start', route: '/backup', options },
   {
     name: 'backup-progress',

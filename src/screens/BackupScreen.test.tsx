@@ -3,7 +3,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { createSealedCycle } from '../../dev/scenarios/sampleCycles';
 import { createFakeServices } from '../../dev/services.fake';
 import { createBackupBytes, createDevice, createEntry, createPhoto } from '../../test/backupDevice';
-import { advanceTime, press, readStores, renderApp } from '../../test/renderApp';
+import { advanceTime, press, readStores, renderApp, restartApp } from '../../test/renderApp';
 import { createSequence } from '../domain/arrays';
 import { BACKUP_LIMITS } from '../export/backup/limits';
 import { formatKey } from '../storage/keys';
@@ -112,6 +112,31 @@ describe('creating a backup', () => {
 
     expect(sharing.sharedFiles).toHaveLength(2);
     expect(screen.getByText('Zuletzt am 5. Januar 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('the offer on Home', () => {
+  const OFFER = 'Bewahre deine Nächte';
+  const options = { now: '2027-01-10T12:00', data };
+
+  test('stays away after it is declined', async () => {
+    const services = await renderApp(options);
+
+    await press('Diesmal nicht');
+    await restartApp(services);
+
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  test('ends with the backup that it leads to', async () => {
+    await renderApp(options);
+    expect(screen.getByText(OFFER)).toBeOnTheScreen();
+
+    await press('Sicherung erstellen');
+    await press('Sicherung erstellen');
+    await press('Zurück');
+
+    expect(screen.queryByText(OFFER)).toBeNull();
   });
 });
 

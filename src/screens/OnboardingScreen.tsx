@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { UnreadableDataNotice } from '../components/backup/UnreadableDataNotice';
 import { AppText, Button, Card, HeroScreen, HeroTitle, IconButton } from '../components/common';
 import { NightOneMonthChoice } from '../components/cycle/NightOneMonthChoice';
@@ -13,6 +14,7 @@ import { formatSeason } from '../domain/format';
 import { getDefaultStartDay, getSeasonYear } from '../domain/season';
 import { useBackButton } from '../hooks/useBackButton';
 import { useNow } from '../hooks/useNow';
+import { spacing } from '../theme';
 import type { Cycle } from '../types/cycle';
 
 const STEP_TITLES = ['Zwölfnacht', 'Dein erster Abend', 'Dein erster Monat'];
@@ -46,12 +48,14 @@ export function OnboardingScreen(): ReactElement {
       }
       image={SCENES.onboarding}
       hero={
-        <HeroTitle
-          overline={
-            step === 1 ? 'Zwölf Nächte, dreizehn Wünsche' : `Rauhnächte ${formatSeason(year)}`
-          }
-          title={getItem(STEP_TITLES, step - 1)}
-        />
+        <View style={styles.title}>
+          <HeroTitle
+            overline={
+              step === 1 ? 'Zwölf Nächte, dreizehn Wünsche' : `Rauhnächte ${formatSeason(year)}`
+            }
+            title={getItem(STEP_TITLES, step - 1)}
+          />
+        </View>
       }
       footer={
         <>
@@ -89,3 +93,8 @@ export function OnboardingScreen(): ReactElement {
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the title clear of the scene's star and peaks.
+  title: { marginTop: -spacing.md, marginBottom: spacing.xl },
+});

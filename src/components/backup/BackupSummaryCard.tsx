@@ -20,7 +20,7 @@ function formatDetails({ cycles, cardNotes, board }: BackupData): string {
     years.length > 0 && `Rauhnächte ${seasons.map(formatSeason).join(' bis ')}`,
     cardNotes.length > 0 &&
       formatCount(cardNotes.length, 'Gedanke zu Karten', 'Gedanken zu Karten'),
-    board.length > 0 && `Visionboard mit ${formatCount(board.length, 'Teil', 'Teilen')}`,
+    board.length > 0 && `Visionboard mit ${formatCount(board.length, 'Kachel', 'Kacheln')}`,
   ]
     .filter(Boolean)
     .join('\n');

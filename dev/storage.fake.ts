@@ -13,8 +13,16 @@ export interface FakeStorage extends KeyValueStorage {
   readDelayMs: number;
 }
 
-/** Android cannot read a larger value. */
-const MAX_READABLE_SIZE = 2_000_000;
+/** Android cannot read a value that is larger in UTF-8. */
+const MAX_READABLE_BYTES = 2_000_000;
+
+function isTooLarge(value: string): boolean {
+  // A UTF-16 unit takes at most three bytes, which spares most values the encoding.
+  return (
+    value.length * 3 > MAX_READABLE_BYTES &&
+    new TextEncoder().encode(value).length > MAX_READABLE_BYTES
+  );
+}
 
 export function createFakeStorage(values = new Map<string, string>()): FakeStorage {
   async function recordRead(keys: readonly string[]): Promise<void> {
@@ -49,7 +57,7 @@ export function createFakeStorage(values = new Map<string, string>()): FakeStora
       await recordRead(keys);
       return keys.map((key) => {
         const value = values.get(key) ?? null;
-        if (storage.failingReadKeys.has(key) || (value?.length ?? 0) > MAX_READABLE_SIZE) {
+        if (storage.failingReadKeys.has(key) || isTooLarge(value ?? '')) {
           throw new Error(`The value of key "${key}" cannot be read`);
         }
         return [key, value];

@@ -1,7 +1,7 @@
 import type { Cycle } from '../types/cycle';
 import { getMonthKey, toDateString } from './calendar';
 import { getCycleMonthKey } from './monthMapping';
-import { isNightOpen } from './season';
+import { isNightOpen, NIGHT_NUMBERS } from './season';
 
 /** What the rules depend on besides the cycle. */
 export interface AccessContext {
@@ -24,7 +24,8 @@ export interface NightAccess {
 export function getNightAccess(cycle: Cycle, night: number, context: AccessContext): NightAccess {
   const isOpen = isNightOpen(cycle, night, context.now);
   const needsPurchase = night > 1 && !context.unlocked;
-  const canAct = isOpen && cycle.archivedAt === null;
+  // An action on any other number would store a cycle that its schema rejects.
+  const canAct = isOpen && cycle.archivedAt === null && NIGHT_NUMBERS.includes(night);
   return {
     isOpen,
     needsPurchase,
@@ -40,6 +41,7 @@ export function canWriteTransition(cycle: Cycle, { unlocked }: AccessContext): b
 
 /** In an archived cycle, a month's note stays editable until that month has ended. */
 export function canWriteMonthNote(cycle: Cycle, month: number, context: AccessContext): boolean {
+  if (!Number.isInteger(month) || month < 1 || month > 12) return false;
   const hasMonthEnded = getCycleMonthKey(cycle, month) < getMonthKey(toDateString(context.now));
   return context.unlocked && (cycle.archivedAt === null || !hasMonthEnded);
 }

@@ -36,6 +36,7 @@ export function saveChecklistItem(
   item: Omit<ChecklistItem, 'updatedAt'>,
   now: Date,
 ): Cycle {
+  if (cycle.archivedAt !== null) return cycle;
   const savedItem = { ...item, updatedAt: now.toISOString() };
   const checklist = cycle.checklist.some(({ id }) => id === item.id)
     ? cycle.checklist.map((existing) => (existing.id === item.id ? savedItem : existing))
@@ -44,5 +45,6 @@ export function saveChecklistItem(
 }
 
 export function removeChecklistItem(cycle: Cycle, itemId: string): Cycle {
+  if (cycle.archivedAt !== null) return cycle;
   return { ...cycle, checklist: cycle.checklist.filter(({ id }) => id !== itemId) };
 }

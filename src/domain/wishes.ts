@@ -1,7 +1,7 @@
 // Each action returns the unchanged `cycle` when the rules refuse it.
 import { MAX_WISH_LENGTH } from '../constants/limits';
 import type { Cycle, Release, ReleaseMode } from '../types/cycle';
-import type { Note } from '../types/record';
+import { NEVER_UPDATED, type Note } from '../types/record';
 import { type AccessContext, getNightAccess } from './access';
 import { getItem } from './arrays';
 import { createNote } from './note';
@@ -68,6 +68,25 @@ export function sealWishes(cycle: Cycle, now: Date, random: RandomSource): Cycle
       thirteenth: { encodedText: drawn, openedAt: null, note: null },
     },
   };
+}
+
+/** Drafts carry over, so `cycle` may hold in plain text what a later one of `cycles` has sealed. */
+export function eraseSealedDrafts(cycle: Cycle, cycles: readonly Cycle[]): Cycle {
+  const { wishes } = cycle;
+  if (wishes.status !== 'draft') return cycle;
+  const sealedTexts = cycles.flatMap((other) =>
+    other.year > cycle.year && other.wishes.status === 'sealed'
+      ? [...other.wishes.unreleased, other.wishes.thirteenth.encodedText]
+      : [],
+  );
+  if (sealedTexts.length === 0) return cycle;
+  const isSealed = ({ text }: Note): boolean =>
+    !isBlank(text) && sealedTexts.includes(encodeWish(text.trim()));
+  if (!wishes.drafts.some(isSealed)) return cycle;
+  // As the older version, an erased draft cannot push a backup's text into the journal in a merge.
+  const erasedDraft = { text: '', updatedAt: NEVER_UPDATED };
+  const drafts = wishes.drafts.map((draft) => (isSealed(draft) ? erasedDraft : draft));
+  return { ...cycle, wishes: { ...wishes, drafts } };
 }
 
 export function findRelease({ wishes }: Cycle, night: number): Release | undefined {

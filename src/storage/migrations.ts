@@ -2,7 +2,7 @@
 export type Migration = (name: string, data: unknown) => unknown;
 
 /** The item at index `n` migrates version `n + 1` to version `n + 2`. Only ever append. */
-const MIGRATIONS: readonly Migration[] = [];
+export const MIGRATIONS: readonly Migration[] = [];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -2,9 +2,11 @@ import { compareDescending } from '../domain/calendar';
 import type { KeyValueStorage } from '../services/storage';
 import type { JournalEntry } from '../types/journal';
 import { formatKey, type ParsedKey, parseKey } from './keys';
-import { FORMAT_VERSION } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 import type { Partition } from './partitions';
 import { decodeValue, readRawValues } from './readValues';
+import { parsePartKey } from './valueParts';
+import { createValueWriter } from './valueWriter';
 import type { WriteQueue } from './writeQueue';
 
 export interface UnreadableValue extends ParsedKey {
@@ -27,6 +29,8 @@ export interface Repository {
 interface RepositoryOptions {
   storage: KeyValueStorage;
   queue: WriteQueue;
+  /** Their count determines the format version. */
+  migrations?: readonly Migration[];
   onUnreadable(value: UnreadableValue): void;
   /** Must have enqueued `entries` when it resolves: their source is overwritten next. */
   onConflicts(entries: JournalEntry[]): Promise<void>;
@@ -37,15 +41,18 @@ interface RepositoryOptions {
  * under the next copy index, and the copies are merged if the value becomes readable again.
  */
 export function createRepository(options: RepositoryOptions): Repository {
-  const { storage, queue } = options;
+  const { storage, queue, migrations = MIGRATIONS } = options;
+  const formatVersion = migrations.length + 1;
   const storedKeysByName = new Map<string, ParsedKey[]>();
   const unreadableKeys = new Set<string>();
   const loadedNames = new Set<string>();
+  let writer = createValueWriter(storage, []);
   let isOpen = false;
 
   const getStoredKeys = (name: string): ParsedKey[] => storedKeysByName.get(name) ?? [];
 
   function reportUnreadable(parsedKey: ParsedKey, reason: UnreadableValue['reason']): void {
+    if (unreadableKeys.has(parsedKey.key)) return;
     unreadableKeys.add(parsedKey.key);
     options.onUnreadable({ ...parsedKey, reason });
   }
@@ -55,17 +62,24 @@ export function createRepository(options: RepositoryOptions): Repository {
       throw new Error(`Partition "${name}" must be loaded before it is written`);
     }
     let copyIndex = 0;
-    while (unreadableKeys.has(formatKey(name, copyIndex))) copyIndex += 1;
-    return formatKey(name, copyIndex);
+    while (unreadableKeys.has(formatKey(name, copyIndex, formatVersion))) copyIndex += 1;
+    return formatKey(name, copyIndex, formatVersion);
   }
 
   function save<Value>(partition: Partition<Value>, value: Value): void {
     const key = getWritableKey(partition.name);
-    queue.enqueue(key, () => storage.setItem(key, JSON.stringify(value)));
+    queue.enqueue(key, () => writer.writeValue(key, JSON.stringify(value)));
   }
 
   function removeKey(key: string): void {
-    queue.enqueue(key, () => storage.removeItem(key));
+    queue.enqueue(key, () => writer.removeValue(key));
+  }
+
+  /** An interrupted write or removal can leave parts behind whose manifest does not exist. */
+  function removeOrphanedParts(keys: readonly string[]): void {
+    for (const key of new Set(keys.flatMap((partKey) => parsePartKey(partKey)?.key ?? []))) {
+      if (parseKey(key)?.version === formatVersion && !keys.includes(key)) removeKey(key);
+    }
   }
 
   async function resolvePartition<Value>(
@@ -77,7 +91,8 @@ export function createRepository(options: RepositoryOptions): Repository {
     for (const parsedKey of getStoredKeys(partition.name)) {
       const json = rawValues.get(parsedKey.key);
       if (json === null) continue;
-      const value = json === undefined ? null : decodeValue(partition, json, parsedKey.version);
+      const value =
+        json === undefined ? null : decodeValue(partition, json, parsedKey.version, migrations);
       if (value === null) {
         reportUnreadable(parsedKey, json === undefined ? 'readFailed' : 'damaged');
         continue;
@@ -107,9 +122,11 @@ export function createRepository(options: RepositoryOptions): Repository {
       storedKeysByName.clear();
       for (const parsedKey of [...keys].sort().map(parseKey)) {
         if (!parsedKey) continue;
-        if (parsedKey.version > FORMAT_VERSION) reportUnreadable(parsedKey, 'newerVersion');
+        if (parsedKey.version > formatVersion) reportUnreadable(parsedKey, 'newerVersion');
         else storedKeysByName.set(parsedKey.name, [...getStoredKeys(parsedKey.name), parsedKey]);
       }
+      writer = createValueWriter(storage, keys);
+      removeOrphanedParts(keys);
       isOpen = true;
     },
     listSuffixes: (prefix) =>
@@ -119,7 +136,7 @@ export function createRepository(options: RepositoryOptions): Repository {
         .sort(compareDescending),
     async load<Values extends unknown[]>(partitions: Partition<unknown>[]) {
       const keys = partitions.flatMap(({ name }) => getStoredKeys(name).map(({ key }) => key));
-      const rawValues = await readRawValues(storage, keys);
+      const rawValues = await readRawValues(storage, keys, keys.flatMap(writer.listPartKeys));
       const values = [];
       for (const partition of partitions) values.push(await resolvePartition(partition, rawValues));
       return values as { [Index in keyof Values]: Values[Index] | null };

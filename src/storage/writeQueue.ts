@@ -41,8 +41,9 @@ export function createWriteQueue(onStateChange: (state: SaveState) => void): Wri
     }
     isWriting = false;
     if (jobs.length > 0) return;
-    onStateChange('saved');
+    // The listeners go first, because `onStateChange` may enqueue a write and wait for it.
     savedListeners.splice(0).forEach((listener) => listener());
+    onStateChange('saved');
   }
 
   function scheduleRetry(): void {

@@ -1,10 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { getMonthKey } from '../domain/calendar';
 import type { Services } from '../services/services';
 import { CYCLE_FAMILY, SETTINGS_PARTITION } from '../storage/partitions';
 import { createRepository } from '../storage/repository';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import type { Cycle } from '../types/cycle';
-import type { Settings } from '../types/settings';
+import type { JournalEntry } from '../types/journal';
+import { DEFAULT_SETTINGS, type Settings } from '../types/settings';
 import { type BoardState, createBoardStore } from './boardStore';
 import { type CardNoteState, createCardNoteStore } from './cardNoteStore';
 import { createCycleActions, type CycleActions } from './cycleActions';
@@ -43,8 +45,15 @@ export function createStores({ clock, random, storage, photos }: StoreServices):
     queue: writeQueue,
     onUnreadable: (value) =>
       storageStatus.setState((state) => ({ unreadableValues: [...state.unreadableValues, value] })),
-    onConflicts: (entries) => journal.getState().saveRecords(entries),
+    onConflicts: saveConflictEntries,
   });
+
+  /** An interrupted merge is repeated, and must not overwrite an entry that it has added before. */
+  async function saveConflictEntries(entries: readonly JournalEntry[]): Promise<void> {
+    const { loadMonths, findRecord, saveRecords } = journal.getState();
+    await loadMonths([...new Set(entries.map(({ date }) => getMonthKey(date)))]);
+    await saveRecords(entries.filter(({ id }) => !findRecord(id)));
+  }
 
   function removePhotosAfterSave(droppedPhotos: readonly { id: string }[]): void {
     if (droppedPhotos.length === 0) return;
@@ -70,8 +79,16 @@ export function createStores({ clock, random, storage, photos }: StoreServices):
       SETTINGS_PARTITION,
       ...newestYears.map(CYCLE_FAMILY.getPartition),
     ]);
-    if (storedSettings) settings.setState({ settings: storedSettings });
+    const areSettingsUnreadable = storageStatus
+      .getState()
+      .unreadableValues.some(({ name }) => name === SETTINGS_PARTITION.name);
+    // Unreadable settings may have had the lock on, so it stays on until the user switches it off.
+    settings.setState({
+      settings: storedSettings ?? { ...DEFAULT_SETTINGS, appLock: areSettingsUnreadable },
+    });
     cycles.getState().hydrate(newestCycle ?? null);
+    // Without the newest cycle, an older one may be current, and onboarding must not replace it.
+    if (!newestCycle) await cycles.getState().loadArchive();
   }
 
   return {

@@ -56,8 +56,14 @@ export function createCycleActions(
     removeChecklistItem: (itemId) => applyRule((cycle) => edits.removeChecklistItem(cycle, itemId)),
     setWishDraft: (index, text) =>
       applyRule((cycle, { now }) => wishes.setWishDraft(cycle, index, text, now)),
-    sealWishes: () =>
-      applyRule((cycle, { now }) => wishes.sealWishes(cycle, now, random.getFraction)),
+    sealWishes() {
+      const isSealed = applyRule((cycle, { now }) =>
+        wishes.sealWishes(cycle, now, random.getFraction),
+      );
+      // Loading an older cycle erases those of its drafts that were carried over and are now sealed.
+      if (isSealed) void stores.cycles.getState().loadArchive();
+      return isSealed;
+    },
     releaseWish: (night, mode) =>
       applyRule((cycle, context) =>
         wishes.releaseWish(cycle, { night, mode }, context, random.getFraction),

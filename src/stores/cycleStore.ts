@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCycle, reconcileArchiveState } from '../domain/cycleLifecycle';
 import { canStartNextCycle, getSeasonYear } from '../domain/season';
+import { eraseSealedDrafts } from '../domain/wishes';
 import { CYCLE_FAMILY } from '../storage/partitions';
 import type { Cycle, CycleChoices } from '../types/cycle';
 import type { StoreContext } from './storeContext';
@@ -30,13 +31,16 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
   const listStoredYears = (): string[] => repository.listSuffixes(CYCLE_FAMILY.prefix);
 
   return createStore<CycleStoreState>((set, get) => {
-    /** Publishes `cycles`, and writes those in `changedCycles` or with a changed archive state. */
+    /** Publishes `cycles`, and writes those in `changedCycles` and those that others affect. */
     function commit(cycles: readonly Cycle[], changedCycles: readonly Cycle[] = []): void {
       const newestYear = Math.max(...cycles.map(({ year }) => year));
       const reconciledCycles = [...cycles]
         .sort((first, second) => second.year - first.year)
         .map((cycle) => {
-          const reconciled = reconcileArchiveState(cycle, newestYear, clock.now());
+          const reconciled = eraseSealedDrafts(
+            reconcileArchiveState(cycle, newestYear, clock.now()),
+            cycles,
+          );
           if (reconciled !== cycle || changedCycles.includes(cycle)) {
             repository.save(CYCLE_FAMILY.getPartition(String(cycle.year)), reconciled);
           }

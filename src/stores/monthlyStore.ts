@@ -24,7 +24,7 @@ export interface MonthlyState<Item> {
   findRecord(id: string): Item | undefined;
   /** Adds or replaces by id, and moves a loaded record whose month has changed. */
   saveRecords(records: readonly Item[]): Promise<void>;
-  /** Removes loaded records. */
+  /** Removes loaded records, and those whose save is still waiting for its month. */
   removeRecords(ids: readonly string[]): void;
 }
 
@@ -48,6 +48,9 @@ export function createMonthlyStore<Item extends DatedRecord>({
 }: MonthlyStoreOptions<Item>): StoreApi<MonthlyState<Item>> {
   const recordsById = new Map<string, Item>();
   const monthLoads = new Map<string, Promise<void>>();
+  // A save waits for its months to load. These numbers keep it from undoing a later call.
+  const lastCallNumberById = new Map<string, number>();
+  let callCount = 0;
 
   return createStore<MonthlyState<Item>>((set, get) => {
     const listMonthKeys = (records: readonly Item[]): string[] => [
@@ -93,6 +96,18 @@ export function createMonthlyStore<Item extends DatedRecord>({
       );
     }
 
+    /** Both versions may have been edited since the move, so text that would be lost is kept. */
+    function replaceOutdatedRecord(outdated: Item): void {
+      const monthKey = getMonthKey(outdated.date);
+      const { value } = family.getPartition(monthKey).merge(findRecords([outdated.id]), [outdated]);
+      const conflictRecords = value.filter(({ id }) => !recordsById.has(id));
+      conflictRecords.forEach((record) => recordsById.set(record.id, record));
+      writeMonths([monthKey], (records) => [
+        ...records.filter((record) => record !== outdated),
+        ...conflictRecords,
+      ]);
+    }
+
     async function readMonths(monthKeys: readonly string[]): Promise<void> {
       const values = await repository.load<Item[][]>(monthKeys.map(family.getPartition));
       const loadedMonths = monthKeys.map(
@@ -107,7 +122,7 @@ export function createMonthlyStore<Item extends DatedRecord>({
         if (!isOutdated) recordsById.set(record.id, record);
       }
       set({ recordsByMonth: { ...get().recordsByMonth, ...Object.fromEntries(loadedMonths) } });
-      dropRecords(outdatedRecords);
+      outdatedRecords.forEach(replaceOutdatedRecord);
     }
 
     return {
@@ -131,12 +146,19 @@ export function createMonthlyStore<Item extends DatedRecord>({
         return monthKeys.flatMap((monthKey) => recordsByMonth[monthKey] ?? []);
       },
       findRecord: (id) => recordsById.get(id),
-      async saveRecords(records) {
-        const targetMonthKeys = listMonthKeys(records);
-        await get().loadMonths(targetMonthKeys);
+      async saveRecords(requestedRecords) {
+        callCount += 1;
+        const callNumber = callCount;
+        await get().loadMonths(listMonthKeys(requestedRecords));
+        const isSuperseded = ({ id }: Item): boolean =>
+          (lastCallNumberById.get(id) ?? 0) > callNumber;
+        const records = requestedRecords.filter((record) => !isSuperseded(record));
         const previousRecords = findRecords(records.map(({ id }) => id));
-        records.forEach((record) => recordsById.set(record.id, record));
-        writeMonths(targetMonthKeys, (monthRecords, monthKey) =>
+        for (const record of records) {
+          recordsById.set(record.id, record);
+          lastCallNumberById.set(record.id, callNumber);
+        }
+        writeMonths(listMonthKeys(records), (monthRecords, monthKey) =>
           mergeById(
             monthRecords,
             records.filter(({ date }) => date.startsWith(monthKey)),
@@ -149,11 +171,18 @@ export function createMonthlyStore<Item extends DatedRecord>({
             ({ id, date }) => !recordsById.get(id)?.date.startsWith(getMonthKey(date)),
           ),
         );
-        onChange?.(previousRecords, records);
+        onChange?.(
+          [...previousRecords, ...requestedRecords.filter(isSuperseded)],
+          findRecords(requestedRecords.map(({ id }) => id)),
+        );
       },
       removeRecords(ids) {
         const previousRecords = findRecords(ids);
-        ids.forEach((id) => recordsById.delete(id));
+        callCount += 1;
+        for (const id of ids) {
+          recordsById.delete(id);
+          lastCallNumberById.set(id, callCount);
+        }
         dropRecords(previousRecords);
         onChange?.(previousRecords, []);
       },

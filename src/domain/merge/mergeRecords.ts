@@ -1,7 +1,7 @@
 import type { BoardItem } from '../../types/board';
 import type { CardNote } from '../../types/cardNote';
 import type { JournalEntry } from '../../types/journal';
-import type { Settings } from '../../types/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../types/settings';
 import {
   createConflictEntry,
   isTextLost,
@@ -54,13 +54,14 @@ export function mergeBoardItems(
   return { value, conflictEntries };
 }
 
-/** The newer settings stand, but neither the purchase nor the app lock is dropped. */
+/**
+ * A copy written while the other was unreadable starts from the defaults, so a default never
+ * replaces a choice. That also keeps the purchase and the app lock. Otherwise the newer stands.
+ */
 export function mergeSettings(first: Settings, second: Settings): Settings {
   const [newer, older] = orderByUpdate(first, second);
-  return {
-    ...newer,
-    unlocked: newer.unlocked || older.unlocked,
-    unlockTxnId: newer.unlockTxnId ?? older.unlockTxnId,
-    appLock: newer.appLock || older.appLock,
-  };
+  const choices = Object.entries(newer).filter(
+    ([name, value]) => value !== DEFAULT_SETTINGS[name as keyof Settings],
+  );
+  return { ...older, ...Object.fromEntries(choices) };
 }

@@ -75,6 +75,11 @@ function createMonthSteps(year: number, month: number) {
   const photos = [{ id: `photo-${monthKey}`, width: 4, height: 3 }];
   const entry = createJournalEntry(`entry-${monthKey}`, `${monthKey}-10`, { photos });
   const updatedAt = `${monthKey}-15T11:00:00.000Z`;
+  const moved = {
+    ...entry,
+    date: `${createMonthKey(year, month === 1 ? 2 : month - 1)}-20`,
+    updatedAt,
+  };
   const tile = {
     id: 'tile',
     kind: 'word',
@@ -89,11 +94,11 @@ function createMonthSteps(year: number, month: number) {
   return createSteps(`${monthKey}-15T12:00`, {
     'write the month note': (stores) => stores.getCycleActions(year).setMonthNote(month, monthKey),
     'write an entry': saveEntry(entry),
-    'move it to another month': saveEntry({
-      ...entry,
-      date: `${createMonthKey(year, month === 1 ? 2 : month - 1)}-20`,
+    'move it to another month': saveEntry(moved),
+    'remove its photo': saveEntry({
+      ...moved,
       photos: [],
-      updatedAt,
+      updatedAt: `${monthKey}-15T11:01:00.000Z`,
     }),
     'change the board': async ({ board }) => {
       await board.getState().loadItems();

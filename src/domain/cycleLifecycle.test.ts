@@ -5,7 +5,7 @@ import {
 } from '../../dev/scenarios/sampleCycles';
 import { saveChecklistItem } from './cycleEdits';
 import { createCycle, reconcileArchiveState } from './cycleLifecycle';
-import { readThirteenthWish } from './wishes';
+import { eraseSealedDrafts, readThirteenthWish } from './wishes';
 
 const CHOICES = { startDay: 25, nightOneMonth: 'mar' } as const;
 const OCTOBER = new Date('2027-10-01T12:00');
@@ -27,6 +27,12 @@ test('unsealed drafts carry over', () => {
 
 test('sealed wishes do not carry over', () => {
   expect(createCycle(CHOICES, OCTOBER, SEALED).wishes).toEqual(createEmptyCycle(2028).wishes);
+});
+
+test('erased drafts do not carry over', () => {
+  const previous = eraseSealedDrafts(createDraftCycle(2026, 13), [SEALED]);
+
+  expect(createCycle(CHOICES, OCTOBER, previous).wishes).toEqual(createEmptyCycle(2028).wishes);
 });
 
 test('the checklist resets', () => {

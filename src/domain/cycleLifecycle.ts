@@ -3,14 +3,15 @@ import { DEFAULT_CHECKLIST } from '../content/preparation';
 import type { Cycle, CycleChoices } from '../types/cycle';
 import { NEVER_UPDATED } from '../types/record';
 import { getSeasonYear } from './season';
-import { openThirteenthWish } from './wishes';
+import { isDraftErased, openThirteenthWish } from './wishes';
 
 /** Creates the cycle of the season at `now`. Unsealed drafts of `previous` carry over. */
 export function createCycle(choices: CycleChoices, now: Date, previous?: Cycle): Cycle {
-  const drafts =
-    previous?.wishes.status === 'draft'
-      ? previous.wishes.drafts
-      : Array.from({ length: WISH_COUNT }, () => ({ text: '', updatedAt: NEVER_UPDATED }));
+  const previousDrafts = previous?.wishes.status === 'draft' ? previous.wishes.drafts : [];
+  const drafts = Array.from({ length: WISH_COUNT }, (_, index) => {
+    const draft = previousDrafts[index];
+    return draft && !isDraftErased(draft) ? draft : { text: '', updatedAt: NEVER_UPDATED };
+  });
   return {
     year: getSeasonYear(now),
     startDay: choices.startDay,

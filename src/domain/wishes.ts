@@ -1,7 +1,7 @@
 // Each action returns the unchanged `cycle` when the rules refuse it.
 import { MAX_WISH_LENGTH } from '../constants/limits';
 import type { Cycle, Release, ReleaseMode } from '../types/cycle';
-import { NEVER_UPDATED, type Note } from '../types/record';
+import type { Note } from '../types/record';
 import { type AccessContext, getNightAccess } from './access';
 import { getItem } from './arrays';
 import { createNote } from './note';
@@ -15,6 +15,13 @@ export type RandomSource = () => number;
 export type DraftError = 'empty' | 'tooLong';
 
 export type ReleaseStatus = 'available' | 'released' | 'notYet' | 'unsealed' | 'archived';
+
+/** A tombstone: its `updatedAt` marks it, so that no merge brings the sealed text back. */
+const ERASED_DRAFT: Note = { text: '', updatedAt: '9999-12-31T00:00:00.000Z' };
+
+export function isDraftErased({ updatedAt }: Note): boolean {
+  return updatedAt === ERASED_DRAFT.updatedAt;
+}
 
 export function getDraftError(text: string): DraftError | null {
   if (isBlank(text)) return 'empty';
@@ -83,9 +90,7 @@ export function eraseSealedDrafts(cycle: Cycle, cycles: readonly Cycle[]): Cycle
   const isSealed = ({ text }: Note): boolean =>
     !isBlank(text) && sealedTexts.includes(encodeWish(text.trim()));
   if (!wishes.drafts.some(isSealed)) return cycle;
-  // As the older version, an erased draft cannot push a backup's text into the journal in a merge.
-  const erasedDraft = { text: '', updatedAt: NEVER_UPDATED };
-  const drafts = wishes.drafts.map((draft) => (isSealed(draft) ? erasedDraft : draft));
+  const drafts = wishes.drafts.map((draft) => (isSealed(draft) ? ERASED_DRAFT : draft));
   return { ...cycle, wishes: { ...wishes, drafts } };
 }
 

@@ -7,7 +7,13 @@ import {
 import type { Cycle } from '../../types/cycle';
 import { setMonthNote, setTransition } from '../cycleEdits';
 import { closeNight, getNightEntry, setAnswer, setCheckoff } from '../nightEntries';
-import { openThirteenthWish, readThirteenthWish, setThirteenthNote, setWishDraft } from '../wishes';
+import {
+  eraseSealedDrafts,
+  openThirteenthWish,
+  readThirteenthWish,
+  setThirteenthNote,
+  setWishDraft,
+} from '../wishes';
 import { mergeCycles } from './mergeCycles';
 
 const drawFirst = () => 0;
@@ -52,6 +58,14 @@ test('newer drafts neither unseal the wishes nor reach the journal', () => {
   const result = mergeCycles(drafts, SEALED);
 
   expect(result.value.wishes).toEqual(SEALED.wishes);
+  expect(JSON.stringify(result)).not.toContain('Testwunsch');
+});
+
+test('erased drafts neither return nor reach the journal', () => {
+  const drafts = createDraftCycle(2026, 13);
+
+  const result = mergeCycles(drafts, eraseSealedDrafts(drafts, [SEALED]));
+
   expect(JSON.stringify(result)).not.toContain('Testwunsch');
 });
 

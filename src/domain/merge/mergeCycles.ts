@@ -4,6 +4,7 @@ import type { Note } from '../../types/record';
 import { getItem } from '../arrays';
 import { formatNight, formatSeason, getMonthName } from '../format';
 import { isBlank } from '../text';
+import { isDraftErased } from '../wishes';
 import {
   createConflictEntry,
   mergeById,
@@ -54,7 +55,8 @@ function mergeWishes(leading: Wishes, trailing: Wishes, context: MergeContext): 
     const drafts = leading.drafts.map((draft, index) => {
       const location = locateNote(context, `wish-${index + 1}`, `Wunsch ${index + 1}`);
       const otherDraft = getItem(trailing.drafts, index);
-      return resolveNotes(draft, otherDraft, location, context.conflictEntries);
+      const erasedDraft = [draft, otherDraft].find(isDraftErased);
+      return erasedDraft ?? resolveNotes(draft, otherDraft, location, context.conflictEntries);
     });
     return { status: 'draft', drafts };
   }

@@ -1,9 +1,11 @@
 import { createDeviceServices } from '../src/services/deviceServices';
 import { PHOTO_VARIANTS } from '../src/services/fileNames';
+import { registerWidgets } from '../src/widgets/registerWidgets';
 import type { DevPlatform } from './devEnvironment';
 import { createSampleJpeg, SAMPLE_JPEG_SIZE } from './sampleJpeg';
 
 export function createPhonePlatform(): DevPlatform {
+  registerWidgets();
   const services = createDeviceServices();
   const sampleIds: string[] = [];
   return {

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY, runExpo } from './support/runExpo';
 
-runExpo(
-  ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY],
-  path.join(ROOT_DIRECTORY, 'dev'),
-);
+runExpo(['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY], {
+  workingDirectory: path.join(ROOT_DIRECTORY, 'dev'),
+});

@@ -1,3 +1,3 @@
 import { runExpo } from './support/runExpo';
 
-runExpo(['start', 'dev', ...process.argv.slice(2)]);
+runExpo(['start', 'dev', ...process.argv.slice(2)], { isInteractive: process.stdout.isTTY });

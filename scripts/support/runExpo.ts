@@ -5,8 +5,11 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/preview');
 export const NATIVE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/native');
 
-/** Runs Expo CLI without any network access, and exits if it fails. */
-export function runExpo(expoArguments: string[], workingDirectory = ROOT_DIRECTORY): void {
+/** Runs Expo CLI in offline mode, and exits if it fails. */
+export function runExpo(
+  expoArguments: string[],
+  { workingDirectory = ROOT_DIRECTORY, isInteractive = false } = {},
+): void {
   const { status } = spawnSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), ...expoArguments],
@@ -17,8 +20,8 @@ export function runExpo(expoArguments: string[], workingDirectory = ROOT_DIRECTO
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        // Stops the download of the standalone DevTools.
-        EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless mode skips the download of the DevTools, but also the QR code and the keys.
+        EXPO_UNSTABLE_HEADLESS: isInteractive ? '0' : '1',
       },
     },
   );

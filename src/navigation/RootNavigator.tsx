@@ -8,7 +8,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { selectCurrentCycle } from '../stores/cycleStore';
 import { type ColorScheme, getColors } from '../theme';
-import { LINKING } from './linking';
+import { createLinking } from './linking';
 import { STACK_ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -35,12 +35,13 @@ export function RootNavigator({ children }: RootNavigatorProps): ReactElement {
   const hasCycle = useStore(cycles, (state) => selectCurrentCycle(state) !== null);
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const linking = useMemo(() => createLinking(hasCycle ? 'Tabs' : 'Onboarding'), [hasCycle]);
   const routes = STACK_ROUTES.filter((route) => hasCycle || route.isAvailableWithoutCycle);
 
   return (
     <NavigationContainer
       theme={theme}
-      linking={LINKING}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onStateChange={pendingEdits.flushAll}
     >

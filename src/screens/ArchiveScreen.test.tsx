@@ -13,11 +13,6 @@ import { getItem } from '../domain/arrays';
 import { NIGHT_NUMBERS } from '../domain/season';
 import type { JournalEntry } from '../types/journal';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const OCTOBER = '2027-10-01T00:00';
 const cycle = createEmptyCycle(2027);
 const previousCycle = addAnswer(createEmptyCycle(2026), 1, 'Alte Antwort');

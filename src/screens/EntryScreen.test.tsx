@@ -16,11 +16,6 @@ import {
 import { createSequence } from '../domain/arrays';
 import { formatKey } from '../storage/keys';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const FIELD = 'Dein Eintrag';
 const NOW = '2026-12-27T07:00';
 

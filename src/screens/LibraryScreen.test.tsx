@@ -5,8 +5,6 @@ import { INCENSE_LORE } from '../content/library/incense';
 import { ARCHETYPE_STATEMENT } from '../content/sources';
 import { ORIGIN_EXPLANATIONS } from '../content/stance';
 
-// Metro bundles the sheet's source. The worklets of its CommonJS build load every native module.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
 
 function openPath(path: string) {

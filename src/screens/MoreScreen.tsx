@@ -26,9 +26,15 @@ export function MoreScreen(): ReactElement {
       </ListGroup>
       <ListGroup title="Das Jahr">
         <ListRow
+          icon="images-outline"
+          label="Visionboard"
+          detail="Worte und Bilder für dein Jahr"
+          onPress={() => navigate('Board')}
+        />
+        <ListRow
           icon="calendar-outline"
           label="Monatsseiten"
-          detail="Jede Nacht kehrt in ihrem Monat wieder"
+          detail="Jede Nacht in ihrem Monat"
           locked={!unlocked}
           onPress={() => navigate('Months')}
         />
@@ -48,9 +54,20 @@ export function MoreScreen(): ReactElement {
       </ListGroup>
       <ListGroup title="Die App">
         <ListRow
+          icon="library-outline"
+          label="Bibliothek"
+          detail="Bräuche, Symbole und Quellen"
+          onPress={() => navigate('Library')}
+        />
+        <ListRow
           icon="settings-outline"
           label="Einstellungen"
           onPress={() => navigate('Settings')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          label="Über die App"
+          onPress={() => navigate('About')}
         />
       </ListGroup>
     </Screen>

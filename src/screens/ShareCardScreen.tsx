@@ -1,15 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
+import { CycleLoader } from '../components/archive/CycleLoader';
 import { ShareCardComposer } from '../components/share/ShareCardComposer';
 import { getNightAccess } from '../domain/access';
+import { formatNight } from '../domain/format';
 import { useAccessContext } from '../hooks/useAccessContext';
-import { useCycle } from '../hooks/useCycles';
 import { useRouteParams } from '../hooks/useRouteParams';
+import type { Cycle } from '../types/cycle';
 
-export function ShareCardScreen(): ReactElement | null {
-  const navigation = useNavigation();
+export function ShareCardScreen(): ReactElement {
   const { night, year } = useRouteParams<'ShareCard'>();
-  const cycle = useCycle(year);
+  return (
+    <CycleLoader year={year} title={formatNight(night)}>
+      {(cycle) => <ShareCardGate cycle={cycle} night={night} />}
+    </CycleLoader>
+  );
+}
+
+function ShareCardGate({ cycle, night }: { cycle: Cycle; night: number }): ReactElement | null {
+  const navigation = useNavigation();
   const { needsPurchase } = getNightAccess(cycle, night, useAccessContext());
 
   useEffect(() => {

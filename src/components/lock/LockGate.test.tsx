@@ -11,12 +11,6 @@ import {
 } from '../../../test/renderApp';
 import { LOCK_TIMEOUT_MS } from '../../stores/appLockStore';
 
-// The sheet's animations need native modules that Jest lacks.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const OPTIONS = {
   now: '2026-12-27T07:00',
   scenario: 'sealed',

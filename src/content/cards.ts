@@ -46,12 +46,12 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 8,
     themeId: 'roots',
-    question: 'Was würde dein zehnjähriges Ich an deinem Leben erstaunen?',
+    question: 'Worüber würde dein zehnjähriges Ich staunen, wenn es dich besuchte?',
   },
 
   { id: 9, themeId: 'body', question: 'Wo in deinem Körper sitzt der heutige Tag?' },
   { id: 10, themeId: 'body', question: 'Woran merkst du zuerst, dass du müde wirst?' },
-  { id: 11, themeId: 'body', question: 'Welche Bewegung fühlt sich für dich wie Freiheit an?' },
+  { id: 11, themeId: 'body', question: 'Bei welcher Bewegung fühlst du dich frei?' },
   {
     id: 12,
     themeId: 'body',
@@ -74,7 +74,7 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 18,
     themeId: 'closeness',
-    question: 'Wie zeigst du Zuneigung, wenn du keine Worte dafür benutzt?',
+    question: 'Wie zeigst du ohne Worte, dass du jemanden magst?',
   },
   { id: 19, themeId: 'closeness', question: 'Welches Gespräch geht dir noch immer nach?' },
   {
@@ -108,12 +108,12 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 31,
     themeId: 'work',
-    question: 'Auf welche Leistung bist du stolz, die in keinem Lebenslauf steht?',
+    question: 'Worauf bist du stolz, obwohl es in keinem Lebenslauf steht?',
   },
   {
     id: 32,
     themeId: 'work',
-    question: 'Was würdest du herstellen, wenn es niemand je bewerten würde?',
+    question: 'Was würdest du herstellen, wenn es nie jemand zu sehen bekäme?',
   },
 
   { id: 33, themeId: 'courage', question: 'Was hast du zuletzt zum ersten Mal getan?' },
@@ -133,7 +133,7 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 39,
     themeId: 'courage',
-    question: 'Welches Wagnis hat sich gelohnt, obwohl es schiefging?',
+    question: 'Was würdest du wagen, wenn jemand mitkäme?',
   },
   {
     id: 40,
@@ -156,14 +156,14 @@ export const CARDS: readonly QuestionCard[] = [
   {
     id: 45,
     themeId: 'farewell',
-    question: 'Was hast du einmal zum letzten Mal getan, ohne es zu wissen?',
+    question: 'Welche Jahreszeit lässt du am schwersten gehen?',
   },
   { id: 46, themeId: 'farewell', question: 'Aus welcher Rolle bist du herausgewachsen?' },
   { id: 47, themeId: 'farewell', question: 'Was hat dich getröstet, als du etwas verloren hast?' },
   {
     id: 48,
     themeId: 'farewell',
-    question: 'Wie möchtest du verabschiedet werden, wenn du auf eine Reise gehst?',
+    question: 'Gehst du lieber leise oder mit großem Abschied, und warum?',
   },
 
   { id: 49, themeId: 'joy', question: 'Worüber hast du zuletzt Tränen gelacht?' },

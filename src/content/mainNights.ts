@@ -10,7 +10,7 @@ export const MAIN_NIGHTS: readonly MainNight[] = [
     name: 'Thomasnacht',
     monthDay: '12-21',
     summary:
-      'Um die längste Nacht des Jahres wurde gebacken, gesponnen und ein Schuh nach der Zukunft befragt.',
+      'Um die längste Nacht des Jahres buk man in Tirol Früchtebrot, und anderswo befragte man einen Schuh.',
     lore: [
       THOMAS_NIGHT_LORE.doubtingThomas,
       THOMAS_NIGHT_LORE.shoeThrowing,
@@ -23,7 +23,7 @@ export const MAIN_NIGHTS: readonly MainNight[] = [
     name: 'Christnacht',
     monthDay: '12-24',
     summary:
-      'In dieser Nacht blieb mancherorts das Feuer an, und um Mitternacht, so hieß es, redeten die Tiere.',
+      'Mancherorts brannte das Feuer bis zum Morgen, und um Mitternacht, so hieß es, redeten die Tiere.',
     lore: [
       CHRISTMAS_NIGHT_LORE.speakingAnimals,
       CHRISTMAS_NIGHT_LORE.christmasLog,
@@ -36,7 +36,7 @@ export const MAIN_NIGHTS: readonly MainNight[] = [
     name: 'Silvester',
     monthDay: '12-31',
     summary:
-      'Am letzten Abend des Jahres beglich man mancherorts, was offen war, und wartete auf die Glocken.',
+      'Im Erzgebirge beglich man am letzten Tag des Jahres, was offen war, und wartete auf die Glocken.',
     lore: [
       NEW_YEARS_EVE_LORE.handshakeBySix,
       NEW_YEARS_EVE_LORE.polishedCandlestick,
@@ -49,7 +49,7 @@ export const MAIN_NIGHTS: readonly MainNight[] = [
     name: 'Perchtennacht',
     monthDay: '01-05',
     summary:
-      'Am Abend vor Dreikönig zieht der Sage nach die Percht umher, und mancherorts stand Milch für sie bereit.',
+      'Am Abend vor Dreikönig zieht der Sage nach die Percht umher, und im Ennstal stand Milch für sie bereit.',
     lore: [
       PERCHTA_NIGHT_LORE.shiningNight,
       PERCHTA_NIGHT_LORE.perchtaMilk,

@@ -5,7 +5,7 @@ export const MONTH_NAMES: readonly MonthName[] = [
   {
     name: 'Januar',
     oldName: 'Hartung',
-    meaning: 'Der harte Frostmonat, in dieser Form aus einer Namensliste von 1888.',
+    meaning: 'Der harte Frostmonat; die Form fanden wir in einer Namensliste von 1888.',
     origin: 'modern',
   },
   {
@@ -24,7 +24,7 @@ export const MONTH_NAMES: readonly MonthName[] = [
   {
     name: 'April',
     oldName: 'Ostermond',
-    meaning: 'Der Monat, in den meist Ostern fällt, als „ostarmanoth“ im 9. Jahrhundert belegt.',
+    meaning: 'Der Monat, in den meist Ostern fällt; als „ostarmanoth“ im 9. Jahrhundert belegt.',
     origin: 'custom',
   },
   {
@@ -37,7 +37,7 @@ export const MONTH_NAMES: readonly MonthName[] = [
     name: 'Juni',
     oldName: 'Brachet',
     meaning:
-      'Der Monat, in dem man die Brache pflügte, als „brachmanoth“ im 9. Jahrhundert belegt.',
+      'Der Monat, in dem man die Brache pflügte; als „brachmanoth“ im 9. Jahrhundert belegt.',
     origin: 'custom',
   },
   {
@@ -50,7 +50,7 @@ export const MONTH_NAMES: readonly MonthName[] = [
   {
     name: 'August',
     oldName: 'Ernting',
-    meaning: 'Der Monat der Getreideernte, in dieser Form erst in neueren Listen zu finden.',
+    meaning: 'Der Monat der Getreideernte; die Form fanden wir nur in neueren Listen.',
     origin: 'modern',
   },
   {
@@ -75,7 +75,7 @@ export const MONTH_NAMES: readonly MonthName[] = [
     name: 'Dezember',
     oldName: 'Julmond',
     meaning:
-      'Nach „Jul“, im Norden das Wort für Weihnachten, als Monatsname wohl aus dem 19. Jahrhundert.',
+      'Nach „Jul“, im Norden das Wort für Weihnachten; als Monatsname wohl aus dem 19. Jahrhundert.',
     origin: 'modern',
   },
 ];

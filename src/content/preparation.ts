@@ -23,8 +23,8 @@ export const WISH_PROMPTS: readonly { area: string; prompts: readonly string[] }
     area: 'Menschen',
     prompts: [
       'Wen möchtest du öfter sehen?',
-      'Mit wem wünschst du dir wieder ein leichteres Gespräch?',
-      'Was wünschst du einem Menschen, den du gern hast?',
+      'Mit wem möchtest du wieder unbefangen reden können?',
+      'Was wünschst du einem Menschen, den du gernhast?',
     ],
   },
   {
@@ -32,7 +32,7 @@ export const WISH_PROMPTS: readonly { area: string; prompts: readonly string[] }
     prompts: [
       'Was soll in einem Jahr fertig sein?',
       'Wovon hättest du an einem Werktag gern weniger?',
-      'Wofür möchtest du gesehen werden?',
+      'Wofür wünschst du dir Anerkennung?',
     ],
   },
   {
@@ -57,7 +57,7 @@ export const WISH_PROMPTS: readonly { area: string; prompts: readonly string[] }
     area: 'Freie Zeit',
     prompts: [
       'Welchen Ort möchtest du sehen oder wiedersehen?',
-      'Was hast du früher gern getan und irgendwann gelassen?',
+      'Was hast du früher gern getan und irgendwann aufgegeben?',
       'Wie sähe ein Sonntag ganz nach deinem Geschmack aus?',
     ],
   },
@@ -74,10 +74,10 @@ export const WISH_PROMPTS: readonly { area: string; prompts: readonly string[] }
 export const PAPER_RITUAL_STEPS: readonly string[] = [
   'Schreib dreizehn Wünsche auf dreizehn gleiche Zettel, auf jeden einen.',
   'Falte alle auf dieselbe Weise, misch sie und leg sie in ein Glas oder eine Schachtel.',
-  'Zieh für jede Nacht einen Zettel und lass ihn ungelesen. Für vergangene Nächte ziehst du einfach nach.',
+  'Zieh für jede Nacht einen Zettel und lass ihn ungelesen. Vergangene Nächte kannst du nachholen.',
   'Zerreiß ihn. Wenn du ihn lieber verbrennst: am besten draußen, in einer feuerfesten Schale und mit Wasser daneben. Bleib dabei, bis er erloschen ist.',
   'Nach der zwölften Nacht ist ein Zettel übrig. Öffne ihn. Um diesen Wunsch kümmerst du dich selbst.',
 ];
 
 export const WISH_PRACTICE_NOTE =
-  'Du schreibst dreizehn Wünsche auf, lässt in jeder Nacht einen ungelesen los und kümmerst dich um den letzten selbst. Das ist heutige Praxis: In den historischen Quellen haben wir sie nicht gefunden.';
+  'Du schreibst dreizehn Wünsche auf, lässt in jeder Nacht einen ungelesen los und kümmerst dich um den letzten selbst. Das ist heutige Praxis: In den historischen Quellen haben wir dieses Ritual nicht gefunden.';

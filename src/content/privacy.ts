@@ -10,7 +10,7 @@ export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text:
   {
     id: 'backup',
     title: 'Die Sicherung deines Telefons',
-    text: 'Sichert sich dein Telefon bei Apple oder Google, können die Daten der App dabei sein. Das bestimmst du in den Systemeinstellungen. Sicher vollständig ist nur die Sicherungsdatei, die du in der App erstellst.',
+    text: 'Wenn du dein Telefon bei Apple oder Google sicherst, können die Daten der App dabei sein. Das bestimmst du in den Systemeinstellungen. Verlässlich vollständig ist nur die Sicherungsdatei, die du in der App erstellst.',
   },
   {
     id: 'sharing',
@@ -25,7 +25,7 @@ export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text:
   {
     id: 'outside',
     title: 'Erinnerungen und Widget',
-    text: 'Erinnerungen plant dein Telefon selbst. Sie, das Widget und die Bilder zum Teilen enthalten nie etwas, das du geschrieben hast.',
+    text: 'Erinnerungen plant dein Telefon selbst. Was du geschrieben hast, steht nie in einer Erinnerung, im Widget oder auf einem Bild zum Teilen.',
   },
   {
     id: 'permissions',

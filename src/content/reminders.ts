@@ -8,39 +8,39 @@ export const REMINDER_TEXTS: readonly { evening: string; morning: string }[] = [
     morning: 'Hast du geträumt? Ein Stichwort genügt für den Anfang.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Mach es dir warm, bevor du liest.',
+    evening: 'Mach es dir warm, bevor du liest. Es gibt ein Märchen.',
     morning: 'Ist dir ein Bild aus dem Schlaf geblieben? Schreib es auf.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Zieh die Tür hinter dir zu, wenn du magst.',
+    evening: 'Zieh die Tür hinter dir zu, wenn du magst. Die Nacht ist geöffnet.',
     morning: 'Wo warst du im Traum? Halte den Ort in einem Satz fest.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Ein paar Minuten dürfen nur dir gehören.',
+    evening: 'Die nächste Geschichte liegt bereit. Ein paar Minuten nur für dich?',
     morning: 'Ist dir im Traum jemand begegnet? Notiere, wer es war.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Schau nach, welche Geschichte sie mitbringt.',
+    evening: 'Im Schnee liegt etwas und blinkt. Magst du nachsehen?',
     morning: 'Was war seltsam in deinem Traum? Auch Bruchstücke zählen.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Leg für eine Weile aus der Hand, was warten kann.',
+    evening: 'Die Fähre liegt am Ufer. Leg für eine Weile aus der Hand, was warten kann.',
     morning: 'Träume verblassen schnell. Was weißt du noch von deinem?',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Mit ihr beginnt die zweite Hälfte der zwölf.',
+    evening: 'Mit dieser Nacht beginnt die zweite Hälfte. Komm herein.',
     morning: 'Mit welchem Gefühl bist du aufgewacht? Gib ihm ein Wort.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Sie wartet, bis es um dich ruhig wird.',
-    morning: 'Hatte dein Traum eine Farbe oder einen Klang? Schreib es dazu.',
+    evening: 'Diese Nacht hat Zeit. Sie wartet, bis es um dich ruhig wird.',
+    morning: 'Hatte dein Traum eine Farbe oder einen Klang? Notiere es.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Du bestimmst, wie viel Zeit du ihr gibst.',
+    evening: 'Am Feuer ist ein Platz frei. Du bestimmst, wie lange du bleibst.',
     morning: 'Was hast du im Traum getan? Erzähl es in zwei Sätzen.',
   },
   {
-    evening: 'Die Nacht ist geöffnet. Komm so, wie du gerade bist.',
+    evening: 'Eine Sage aus Thüringen wartet auf dich. Komm, wie du bist.',
     morning: 'Kam dir im Traum etwas bekannt vor? Halte es fest.',
   },
   {
@@ -49,6 +49,6 @@ export const REMINDER_TEXTS: readonly { evening: string; morning: string }[] = [
   },
   {
     evening: 'Die letzte der zwölf Nächte ist geöffnet. Lass dir Zeit mit ihr.',
-    morning: 'Was bleibt vom Traum der zwölften Nacht? Danach fragen wir nicht mehr.',
+    morning: 'Ein letztes Mal gefragt: Was hast du in der zwölften Nacht geträumt?',
   },
 ];

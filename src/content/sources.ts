@@ -148,7 +148,9 @@ const SOURCE_RECORDS = {
     year: '1857',
   },
   wikinewsGloeckler: { author: 'Wikinews', title: 'Ebenseer Glöcklerlauf' },
+  wikipediaArchetype: { author: 'Wikipedia', title: 'Archetyp (Psychologie)' },
   wikipediaDreamBoard: { author: 'Wikipedia', title: 'Dream board' },
+  wikipediaRaunacht: { author: 'Wikipedia', title: 'Raunacht', year: '2023' },
   wikipediaThomasDay: { author: 'Wikipedia', title: 'Thomastag' },
   zwettl: { author: 'Stadtmuseum Zwettl', title: 'Beitrag über „alldeutsche“ Monatsnamen' },
 } satisfies Record<string, Source>;

@@ -3,7 +3,7 @@ import type { Origin } from '../types/content';
 export const STANCE: readonly { title: string; text: string }[] = [
   {
     title: 'Keine Vorhersage',
-    text: 'Zwölfnacht deutet deine Zukunft nicht. Du bekommst Geschichten und Fragen, die Antworten gehören dir.',
+    text: 'Zwölfnacht deutet deine Zukunft nicht. Du bekommst Geschichten und Fragen. Die Antworten gehören dir.',
   },
   {
     title: 'Kein Versprechen',

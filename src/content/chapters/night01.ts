@@ -12,10 +12,10 @@ export const NIGHT_01: Chapter = {
   story: {
     title: 'Frau Holle und der treue Eckart',
     paragraphs: [
-      'In Schwarza, so erzählt man in Thüringen, waren einmal zur Weihnachtszeit zwei Jungen unterwegs, die Bier nach Hause bringen sollten. Die Krüge waren schwer, die Finger kalt. Wer so etwas trägt, geht langsam und schaut auf den Weg. Da kam ein Brausen durch den Ort. Frau Holle zog mit ihrem wilden Heer heran, und voraus ging der alte Eckart, der die Leute warnt.',
-      'Die beiden drückten sich an die Seite. Es half ihnen wenig. Einige aus dem Zug griffen nach den Krügen, setzten an und tranken sie aus bis auf den Grund. Dann war der Lärm vorüber, und die Jungen standen da mit nichts. Sie dachten an daheim und an die Schläge, die es geben würde. Wer sollte ihnen so eine Geschichte glauben?',
-      'Eckart aber tröstete sie. Nur eines trug er ihnen auf: Drei Tage lang sollten sie kein Wort davon sagen. Mehr hatten sie nicht für den Heimweg, zwei leere Krüge und den Rat eines alten Mannes. Sie gingen trotzdem.',
-      'Zu Hause waren die Krüge voll. Es war das beste Bier, und so oft man auch einschenkte, es wurde nicht weniger. Das ging so, solange die beiden schwiegen. Aber ein Wunder ist schwer für sich zu behalten, und schließlich erzählten sie es doch. Von da an waren es wieder zwei gewöhnliche Krüge.',
+      'Zwei Jungen sollten Bier nach Hause bringen. Das war in Schwarza in Thüringen, um die Weihnachtszeit, und weil die Krüge schwer waren und die Finger kalt, gingen sie langsam und sahen auf den Weg. Da kam ein Brausen durch den Ort. Frau Holle, so erzählt die Sage, zog mit ihrem wilden Heer heran, und vorneweg ging der alte Eckart, um die Leute zu warnen.',
+      'Die beiden drückten sich an die Seite, aber das half ihnen wenig. Einige aus dem Zug griffen nach den Krügen, setzten an und tranken sie aus bis auf den Grund. Dann war der Lärm vorüber, und die Jungen standen da und dachten an daheim und an die Schläge, die es geben würde. Wer sollte ihnen so eine Geschichte glauben?',
+      'Eckart aber tröstete sie. Nur eines trug er ihnen auf: Drei Tage lang sollten sie kein Wort davon sagen. Leere Krüge und der Rat eines alten Mannes, mehr hatten sie nicht für den Heimweg. Damit gingen sie los.',
+      'Und zu Hause waren die Krüge voll. Es war das beste Bier, und sooft man auch einschenkte, es wurde nicht weniger. So blieb es, solange die beiden schwiegen. Aber ein Wunder behält man schwer für sich, und schließlich erzählten sie es doch. Von da an waren es wieder ganz gewöhnliche Krüge.',
     ],
     origin: 'custom',
     region: 'Schwarza in Thüringen',
@@ -37,8 +37,8 @@ export const NIGHT_01: Chapter = {
     steps: [
       'Such dir einen Platz, an den du an diesen zwölf Abenden zurückkommen magst. Eine Ecke des Küchentischs reicht. Räum sie frei.',
       'Stell eine Kerze auf eine feuerfeste Unterlage, mit Abstand zu Vorhängen und Zweigen. Daneben kommen ein leeres Glas und ein Krug oder eine Flasche mit Wasser.',
-      'Zünde die Kerze an und mach das andere Licht aus. Bleib bei ihr, solange sie brennt.',
-      'Denk an drei Dinge, auf die in den letzten zwölf Monaten Verlass war. Gieß für jedes einen Schluck Wasser ins Glas.',
+      'Zünde die Kerze an und mach das andere Licht aus. Lass die Flamme nicht allein.',
+      'Überleg, auf wen oder was in den letzten zwölf Monaten Verlass war. Gieß für alles, was dir einfällt, einen Schluck Wasser ins Glas.',
       'Sprich den Satz dieser Nacht, laut oder leise.',
     ],
     offlineAction:
@@ -46,13 +46,13 @@ export const NIGHT_01: Chapter = {
     origin: 'modern',
   },
   task: {
-    text: 'Überlass am Tag nach dieser Nacht eine Kleinigkeit jemand anderem oder dem Zufall: den Weg, das Essen, die Musik. Frag nicht nach und bessere nichts aus.',
+    text: 'Überlass eine Kleinigkeit jemand anderem oder dem Zufall: den Weg, das Essen, die Musik. Misch dich nicht ein und nimm es, wie es kommt.',
     origin: 'modern',
   },
   questions: [
     {
       id: 'night01-1',
-      text: 'Wie kommst du heute Abend hier an, und was trägst du noch mit dir herum?',
+      text: 'Wie geht es dir am Anfang dieser zwölf Nächte, und was bringst du mit?',
     },
     {
       id: 'night01-2',

@@ -5,15 +5,15 @@ import { SOURCES } from '../sources';
 export const NIGHT_03: Chapter = {
   night: 3,
   theme: 'Grenzen',
-  intro: 'Heute geht es um das, was du schützen willst, und um das Nein, das dazugehört.',
+  intro: 'Zu allem, was du schützen willst, gehört irgendwann ein Nein.',
   story: {
     title: 'Die fleißige Spinnerin',
     paragraphs: [
-      'In der Gegend von Pößneck, heißt es, lebte eine alte Frau, die ließ sich nicht gern etwas sagen. Es war der Abend vor Dreikönig, an dem das Spinnen zu ruhen hatte. Sie aber saß in der Stube und spann. Der Flachs lief ihr durch die Finger wie an jedem anderen Abend, und draußen stand die Kälte vor den Scheiben.',
-      'Die Ihren warnten sie. Sie solle es doch gut sein lassen, gerade heute, wo Perchta umgehe. Die Alte spann weiter. „Perchta macht mir meine Hemden nicht“, sagte sie.',
-      'Da ging mit einem Mal das Fenster auf. Eisige Luft fuhr herein, und draußen stand Perchta selbst. Sie warf leere Spulen in die Stube, dass es über die Dielen klapperte. Eine Stunde gab sie der Frau, sie zu bespinnen. Eine einzige Stunde für all das blanke Holz.',
-      'Die Alte hatte Angst, das verschweigt die Sage nicht. Aber sie behielt den Kopf oben. Sie nahm die erste Spule und spann ein paar Windungen darauf, gerade so viel und keine mehr. Dann die zweite, dann die nächste, bis jede ihren Faden hatte. Und dann warf sie alle miteinander in den Bach, wo das schwarze Wasser sie nahm.',
-      'Die Stunde verging, und Perchta kam wieder. Anhaben konnte sie der Frau nichts.',
+      'Bei Pößneck lebte eine alte Frau, die ließ sich nicht gern etwas sagen. Am Abend vor Dreikönig, als die Arbeit hätte ruhen sollen, saß sie in der Stube und spann. Der Flachs lief ihr durch die Finger wie an jedem anderen Abend, und draußen stand die Kälte vor den Scheiben.',
+      'Ihre Leute warnten sie: Sie solle es gut sein lassen, gerade in dieser Nacht, in der Perchta umgehe. „Perchta macht mir meine Hemden nicht“, sagte die Alte und spann weiter.',
+      'Da ging mit einem Mal das Fenster auf, und in der eisigen Luft stand Perchta selbst. Sie warf leere Spulen in die Stube, dass es nur so über die Dielen klapperte, und gab der Frau eine Stunde, um sie alle zu bespinnen. Eine einzige Stunde für so viel blankes Holz!',
+      'Der Alten wurde angst, das verschweigt die Sage nicht, aber sie blieb fest. Sie nahm die erste Spule und spann ein paar Windungen darauf, gerade so viele und keine mehr, dann die zweite, dann die nächste, bis jede ihren Faden hatte. Und dann warf sie alle miteinander in den Bach, ins schwarze, kalte Wasser.',
+      'Als die Stunde um war, kam Perchta wieder. Doch so mächtig sie auch war: Dieser Frau konnte sie nichts anhaben.',
     ],
     origin: 'custom',
     region: 'Bei Pößneck in Thüringen',
@@ -23,26 +23,26 @@ export const NIGHT_03: Chapter = {
   archetype: {
     name: 'Der Krieger',
     light:
-      'Er weiß, wofür er einsteht, und bleibt dabei, auch mit weichen Knien. Sein Nein ist ruhig und deutlich.',
+      'Auch mit weichen Knien bleibt er bei dem, was ihm wichtig ist. Sein Nein ist ruhig und deutlich.',
     shadow: 'Wenn nur noch das Gewinnen zählt, verrät er, wofür er angetreten ist.',
-    sentence: 'Ich darf Angst haben und trotzdem Nein sagen.',
+    sentence: 'Auch wenn mir bange ist: Mein Nein gilt.',
     origin: 'modern',
   },
   ritual: {
     title: 'Der Kreis aus Faden',
     durationMinutes: 12,
     steps: [
-      'Leg mit einem Faden einen Kreis auf den Boden, groß genug für dich, im Stehen oder auf einem Stuhl. Ein Schal tut es auch.',
-      'Schreib auf einen Zettel, was du im neuen Jahr schützen willst. Er kommt in den Kreis.',
-      'Schreib auf einen zweiten, was zu viel von dir verlangt. Leg ihn nach draußen und verschieb ihn, bis der Abstand stimmt.',
-      'Überleg dir einen kurzen Satz, mit dem du dazu Nein sagst. Er braucht keine Begründung.',
+      'Leg mit einem langen Faden einen Kreis auf den Boden, so groß, dass du darin stehen oder sitzen kannst. Hast du keinen, nimm Schals.',
+      'Geh hinein und streck die Arme aus. Zieh den Kreis weiter oder enger, bis er dir passt.',
+      'Leg eine Hand auf die Brust und nenn beim Namen, was du schützen willst: deinen Schlaf, deinen Sonntag, einen Menschen.',
+      'Denk an etwas, das zu viel von dir verlangt, und lass es jenseits des Fadens stehen. Such einen kurzen Satz, mit dem du Nein dazu sagst. Er braucht keine Begründung.',
     ],
     offlineAction:
-      'Geh ohne Telefon in den Kreis und spür den Boden unter dir. Sag deinen Satz dreimal, jedes Mal etwas ruhiger. Dann wickle den Faden auf.',
+      'Lass das Telefon außerhalb des Kreises. Spür den Boden unter dir und sag deinen Satz dreimal, jedes Mal etwas ruhiger. Dann wickle den Faden auf.',
     origin: 'modern',
   },
   task: {
-    text: 'Halte dir am Tag eine halbe Stunde frei und verteidige sie freundlich. Wenn etwas dazwischenkommen will, sag: „Jetzt nicht, später gern.“',
+    text: 'Halte dir eine halbe Stunde frei und verteidige sie freundlich. Will jemand etwas von dir, sag: „Jetzt nicht, später gern.“',
     origin: 'modern',
   },
   questions: [

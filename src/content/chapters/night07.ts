@@ -6,14 +6,14 @@ import { SOURCES } from '../sources';
 export const NIGHT_07: Chapter = {
   night: 7,
   theme: 'Nähe',
-  intro: 'Nach dem Abschied ist wieder Platz, und dieser Abend gehört denen, die du hereinlässt.',
+  intro: 'Wen lässt du herein, wenn es draußen kalt ist, und wer darf bleiben?',
   story: {
     title: 'Fru Godes Hündchen',
     paragraphs: [
-      'In den Zwölften, erzählte man in Mecklenburg, fährt Fru Gode mit ihren Hunden durch die Luft. Das Land ist dort weit und der Himmel groß, und wenn nachts der Wind über die Felder kommt, kann man vieles darin hören. Einmal ging ihre Fahrt über den Hof eines armen Mannes hinweg, hoch über das niedrige Dach, und verlor sich in der Ferne.',
-      'Als es wieder still war, fand der Mann vor seiner Tür einen kleinen Hund. Da saß er auf der kalten Schwelle, eine Handvoll Fell. Niemand hatte um ihn gebeten. Wer arm ist, weiß genau, was ein Esser mehr bedeutet, und woher dieser kam, konnte man sich denken.',
-      'Der Mann und seine Frau nahmen ihn herein und zogen ihn auf. Wer je mit einem Tier gelebt hat, kann sich die Tage ausmalen, die nun kamen: das Tappen auf dem Boden, den Napf, über den man steigt, das warme Gewicht am Fuß. Man hört ein Atmen im Dunkeln, und irgendwann gehört es zum Haus.',
-      'Genau nach einem Jahr war der Hund verschwunden. An der Stelle, wo er immer geschlafen hatte, lag ein Klumpen Gold. Für arme Leute war das ein großes Glück. Ob sie trotzdem noch manchmal zu dem leeren Platz hinübersahen? Man möchte es glauben.',
+      'In Mecklenburg ist das Land weit und der Himmel groß, und wenn nachts der Wind über die Felder kommt, kann man vieles darin hören. In den Zwölften, so sagte man dort, fährt Fru Gode mit ihren Hunden durch die Luft. Einmal ging ihre Fahrt über den Hof eines armen Mannes hinweg, hoch über das niedrige Dach, und verlor sich in der Ferne.',
+      'Als es wieder still war, fand der Mann vor seiner Tür einen kleinen Hund. Da saß er auf der kalten Schwelle, eine Handvoll Fell. Niemand hatte um ihn gebeten. Ein Esser mehr ist in einem armen Haus keine Kleinigkeit, und woher dieser kam, konnte man sich denken.',
+      'Der Mann und seine Frau nahmen ihn trotzdem zu sich und zogen ihn auf. Wer je mit einem Tier gelebt hat, kann sich die Tage ausmalen, die nun kamen: das Tappen auf dem Boden, den Napf, über den man steigt, das warme Gewicht am Fuß. Man hört ein Atmen im Dunkeln, und irgendwann gehört es zum Haus.',
+      'Auf den Tag ein Jahr später war der Hund verschwunden. An der Stelle, wo er immer geschlafen hatte, lag ein Klumpen Gold. Für arme Leute war das ein großes Glück. Ob sie wohl noch manchmal zu dem leeren Platz hinübersahen? Man möchte es glauben.',
     ],
     origin: 'custom',
     region: 'Mecklenburg',
@@ -23,9 +23,9 @@ export const NIGHT_07: Chapter = {
   archetype: {
     name: 'Der Liebende',
     light:
-      'Er lässt sich ein, mit ganzem Herzen, und bleibt auch im Alltag. Wen er ansieht, der ist gemeint.',
+      'Mit ganzem Herzen lässt er sich ein, und er bleibt, wenn es Alltag wird. Wen er ansieht, der ist gemeint.',
     shadow: 'Er betört und lässt sich betören, bis einer von beiden vom eigenen Weg abkommt.',
-    sentence: 'Ich lasse nah an mich heran, was mir lieb ist.',
+    sentence: 'Wer mir lieb ist, soll es merken.',
     origin: 'modern',
   },
   ritual: {
@@ -34,15 +34,15 @@ export const NIGHT_07: Chapter = {
     steps: [
       'Koch Tee und stell zwei Tassen auf den Tisch. Schenk in beide ein.',
       'Die zweite ist für jemanden, der dir nahesteht und gerade nicht hier ist. Es kann auch jemand sein, den du vermisst.',
-      'Ruf dir drei Kleinigkeiten ins Gedächtnis: eine Handbewegung, ein Lieblingswort, die Art, zur Tür hereinzukommen.',
+      'Ruf dir ins Gedächtnis, woran du diesen Menschen überall erkennen würdest: an einer Handbewegung, einem Lieblingswort, dem Schritt auf der Treppe.',
       'Erzähl über den Tisch hinweg, was dich zurzeit beschäftigt. In Gedanken geht das so gut wie laut.',
     ],
     offlineAction:
-      'Schreib diesem Menschen mit der Hand drei Zeilen, solange der Tee warm ist. Beginne mit „An dir mag ich“. Ob du sie je aus der Hand gibst, entscheidest du später.',
+      'Nimm Papier und Stift und schreib diesem Menschen ein paar Zeilen, solange der Tee warm ist. Fang an mit „An dir mag ich …“. Ob du den Brief je abschickst, entscheidest du später.',
     origin: 'modern',
   },
   task: {
-    text: 'Melde dich bei jemandem, an den du öfter denkst, als du es sagst. Ruf an oder geh vorbei, und hör länger zu, als du sprichst.',
+    text: 'Melde dich bei einem Menschen, an den du öfter denkst, als er ahnt. Ruf an oder geh vorbei, und hör länger zu, als du sprichst.',
     origin: 'modern',
   },
   questions: [
@@ -56,7 +56,7 @@ export const NIGHT_07: Chapter = {
     },
     {
       id: 'night07-3',
-      text: 'Welche Verbindung möchtest du ein Jahr lang gut füttern, und womit?',
+      text: 'Mit wem möchtest du in einem Jahr vertrauter sein, und was kannst du dafür tun?',
     },
   ],
 };

@@ -11,11 +11,11 @@ export const NIGHT_12: Chapter = {
   story: {
     title: 'Der Spinnerinnen Trug',
     paragraphs: [
-      'In Oppurg, so wird erzählt, saßen einmal zwölf Mägde beisammen und spannen. Draußen war Winternacht, drinnen war es eng und warm, und eine von ihnen führte das Wort. Sie erzählte Geschichten über Perchta, und ehrfürchtig waren diese Geschichten nicht. Es muss ein lustiger Abend gewesen sein.',
-      'Nur hörte Perchta leider zu. Durchs Fenster flogen zwölf leere Spindeln in die Stube, für jede eine. In einer Stunde, verlangte sie, hätten alle voll zu sein.',
+      'Es muss ein lustiger Abend gewesen sein, damals in Oppurg. Zwölf Mägde, so wird erzählt, saßen beisammen und spannen, draußen war Winter, drinnen war es eng und warm, und die Keckste führte das Wort. Sie erzählte Geschichten über Perchta, eine nach der anderen, und ehrfürchtig war keine davon.',
+      'Leider hörte Perchta zu. Mit einem Mal flogen zwölf leere Spindeln durchs Fenster, für jede Magd eine, und dazu kam der Bescheid: In einer Stunde hätten alle voll zu sein.',
       'Jetzt lachte keine mehr. Sie kannten ihre Arbeit und wussten, wie langsam eine Spindel sich füllt, Faden um Faden. Es war nicht zu schaffen, mit allem Fleiß der Welt nicht. Die Mädchen waren verzweifelt, und die Stunde lief.',
-      'Da holte die Kecke Werg herbei, das grobe, struppige Zeug, das vom Flachs übrig bleibt. Damit umwickelten sie die Spindeln, bis sie rund und dick waren. Obenauf spannen sie eine dünne Lage Garn, schön glatt und ordentlich. Zwölf volle Spindeln lagen da, eine stattlicher als die andere. Man durfte nur nicht hineinsehen.',
-      'Perchta kam wieder. Sie nahm die Arbeit an sich, und dann ging sie davon und schüttelte den Kopf. Ob sie staunte oder ob sie alles durchschaut hatte, darfst du dir aussuchen. So verlässt sie auch diese zwölf Nächte: kopfschüttelnd, mit den Armen voller Werg.',
+      'Da holte die Keckste Werg herbei, das grobe, struppige Zeug, das vom Flachs übrig bleibt. Damit umwickelten sie die Spindeln, bis sie rund und dick waren. Obenauf spannen sie eine dünne Lage Garn, schön glatt und ordentlich. Zwölf volle Spindeln lagen da, eine stattlicher als die andere. Man durfte nur nicht hineinsehen.',
+      'Perchta kam wieder. Sie nahm die Arbeit an sich, und dann ging sie davon und schüttelte den Kopf. Ob sie staunte oder ob sie alles durchschaut hatte, darfst du dir aussuchen. So verlässt sie auch diese zwölf Nächte: kopfschüttelnd, die Arme voller Werg.',
     ],
     origin: 'custom',
     region: 'Oppurg in Thüringen',
@@ -29,8 +29,8 @@ export const NIGHT_12: Chapter = {
   archetype: {
     name: 'Der Narr',
     light:
-      'Er spielt, wo andere sich plagen, und findet dabei den Ausweg. Über sich selbst lacht er am liebsten.',
-    shadow: 'Er findet kein Ende und kein Maß. Dann geht der Spaß auf Kosten seiner Würde.',
+      'Wo andere sich plagen, spielt er und findet dabei den Ausweg. Am liebsten lacht er über sich selbst.',
+    shadow: 'Im Übermut findet er kein Ende, und irgendwann geht der Spaß auf Kosten seiner Würde.',
     sentence: 'Ich muss nicht fertig sein, um mich zu freuen.',
     origin: 'modern',
   },
@@ -38,14 +38,14 @@ export const NIGHT_12: Chapter = {
     title: 'Kehraus',
     durationMinutes: 12,
     steps: [
-      'Schreib drei Dinge, die du längst hättest schaffen sollen, auf je ein Blatt. Gib jedem einen übertrieben feierlichen Titel.',
-      'Verlies sie mit der Stimme einer sehr strengen Perchta.',
-      'Knüll die Blätter zusammen und wirf sie aus drei Schritten Abstand in eine leere Schale. Schummeln gehört heute dazu.',
-      'Denk an die Abende, die hinter dir liegen, ob es zwölf waren oder zwei. Such dir einen Satz oder ein Bild aus, das du behalten willst.',
+      'Roll ein paar Socken zu Bällen. Jeder steht für etwas, das du längst hättest schaffen sollen.',
+      'Halte sie nacheinander hoch und lies dir selbst die Leviten, mit der Stimme einer sehr strengen Perchta. Übertreib, bis du dir kein Wort mehr glaubst.',
+      'Wirf die Bälle quer durchs Zimmer in einen Korb oder Kochtopf. Schummeln gehört dazu.',
+      'Denk an die Nächte, die hinter dir liegen, ob du bei allen dabei warst oder bei zweien. Such dir einen Satz oder ein Bild aus, das du behalten willst.',
       'Wähl ein Lied, bei dem du schlecht stillhalten kannst.',
     ],
     offlineAction:
-      'Tanz dazu, auf Socken oder im Sitzen, bis es zu Ende ist. Öffne danach für einen Augenblick das Fenster und verbeug dich vor der Nacht.',
+      'Tanz, bis das Lied zu Ende ist, durch die ganze Wohnung oder im Sitzen. Öffne danach für einen Augenblick das Fenster und verbeug dich vor der Nacht.',
     origin: 'modern',
   },
   task: {
@@ -57,7 +57,7 @@ export const NIGHT_12: Chapter = {
       id: 'night12-1',
       text: 'Welches deiner Missgeschicke ist inzwischen eine gute Geschichte?',
     },
-    { id: 'night12-2', text: 'Wo würde eine dünne Lage Garn völlig genügen?' },
+    { id: 'night12-2', text: 'Wo würde die halbe Mühe völlig genügen?' },
     {
       id: 'night12-3',
       text: 'Was nimmst du aus den zwölf Nächten mit in einen ganz gewöhnlichen Dienstag?',

@@ -5,7 +5,7 @@ export const CHRISTMAS_NIGHT_LORE = {
   speakingAnimals: {
     id: 'speaking-animals',
     title: 'Wenn die Tiere reden',
-    text: 'Um Mitternacht, erzählte man sich, können die Tiere sprechen. Sie zu belauschen galt als gefährlich. Auch hieß es, das Vieh erhebe sich zu dieser Stunde oder knie vor dem neugeborenen Christkind nieder.',
+    text: 'In der Christnacht, erzählte man sich, können die Tiere um Mitternacht sprechen. Sie zu belauschen, galt als gefährlich. Auch hieß es, das Vieh erhebe sich zu dieser Stunde oder knie vor dem neugeborenen Christkind nieder.',
     origin: 'custom',
     region: 'Alpen und weite Teile Europas',
     sources: [SOURCES.miles],
@@ -13,7 +13,7 @@ export const CHRISTMAS_NIGHT_LORE = {
   christmasLog: {
     id: 'christmas-log',
     title: 'Der Christklotz',
-    text: 'Vor dem Schlafengehen legte man einen Klotz ins Feuer, der die ganze Nacht brennen sollte. Die Reste hob man gegen Brand und Unglück auf. In Hessen und Westfalen wurde der verkohlte Christbrand wieder entzündet, wenn ein Gewitter drohte.',
+    text: 'Am Heiligen Abend legte man vor dem Schlafengehen einen Klotz ins Feuer, der die ganze Nacht brennen sollte. Die Reste hob man gegen Brand und Unglück auf. In Hessen und Westfalen wurde der verkohlte Christbrand wieder entzündet, wenn ein Gewitter drohte.',
     origin: 'custom',
     region: 'Thüringen, Hessen, Westfalen',
     sources: [SOURCES.miles],
@@ -37,7 +37,7 @@ export const CHRISTMAS_NIGHT_LORE = {
   wrappedBread: {
     id: 'wrapped-bread',
     title: 'Brot, Salz und ein Licht',
-    text: 'Nach dem Essen schlug man Brot, Salz und eine Weihnachtskerze ins Tischtuch ein und ließ alles bis zum Morgen liegen. Die Quelle nennt das beim Mahl der drei „heiligen Abende“: Weihnachten, Silvester und Dreikönig.',
+    text: 'Nach dem Essen schlug man Brot, Salz und eine Weihnachtskerze ins Tischtuch ein und ließ alles bis zum Morgen liegen. Beschrieben ist das 1898 für das Mahl der drei „heiligen Abende“: Weihnachten, Silvester und Dreikönig.',
     origin: 'custom',
     region: 'Schwarzenberg im Erzgebirge',
     sources: [SOURCES.daehnhardt],
@@ -53,7 +53,7 @@ export const CHRISTMAS_NIGHT_LORE = {
   midnightBlossom: {
     id: 'midnight-blossom',
     title: 'Blüten im Schnee',
-    text: 'Von der Mitternacht der Christnacht erzählte man Wunder. Wasser werde zu Wein, hieß es, und mitten im Schnee stünden die Bäume in Blüte.',
+    text: 'Von der Christnacht erzählte man sich Wunderdinge. Um Mitternacht werde Wasser zu Wein, hieß es, und mitten im Schnee stünden die Bäume in Blüte.',
     origin: 'custom',
     region: 'Weit verbreitet',
     sources: [SOURCES.miles],
@@ -61,7 +61,7 @@ export const CHRISTMAS_NIGHT_LORE = {
   fullPails: {
     id: 'full-pails',
     title: 'Volle Eimer, leise Türen',
-    text: 'Am 23. Dezember musste fertig geputzt sein. Am 24. hatten bis elf Uhr vormittags Eimer, Ofen und Lampen gefüllt zu sein. Und niemand durfte die Türen schlagen.',
+    text: 'Am 23. Dezember musste das Putzen ein Ende haben. Am 24. sollten bis elf Uhr vormittags Eimer, Ofen und Lampen gefüllt sein, und niemand durfte mit den Türen schlagen.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.john],

@@ -5,7 +5,7 @@ export const FEAST_DAY_LORE = {
   knockingNights: {
     id: 'knocking-nights',
     title: 'Klöpfelnächte',
-    text: 'An den Donnerstagen im Advent zogen Singende umher, klopften an die Türen oder warfen Erbsen gegen die Fenster. Belegt ist das seit dem 16. Jahrhundert.',
+    text: 'An den Donnerstagen im Advent zog man singend umher, klopfte an die Türen oder warf Erbsen gegen die Fenster. Belegt ist das seit dem 16. Jahrhundert.',
     origin: 'custom',
     region: 'Süddeutschland',
     sources: [SOURCES.miles],
@@ -21,7 +21,7 @@ export const FEAST_DAY_LORE = {
   stephensRide: {
     id: 'stephens-ride',
     title: 'Der Ritt um die Kirche',
-    text: 'Am Stephanstag, dem 26. Dezember, wurden die Pferde gesegnet. Man ritt mit ihnen um die Kirche um die Wette.',
+    text: 'Am Stephanstag, dem 26. Dezember, wurden die Pferde gesegnet, und es gab ein Wettreiten rund um die Kirche.',
     origin: 'custom',
     region: 'Kärnten, ähnlich in Deutschland',
     sources: [SOURCES.miles],
@@ -101,7 +101,7 @@ export const FEAST_DAY_LORE = {
   beanKing: {
     id: 'bean-king',
     title: 'Der Bohnenkönig',
-    text: 'Wer am 5. oder 6. Januar die Bohne im Kuchen fand, war König des Festes. In Frankreich schnitt man ein Stück mehr, als Gäste da waren, und verschenkte es.',
+    text: 'Wer am 5. oder 6. Januar die Bohne im Kuchen fand, war König des Festes. In Frankreich schnitt man ein Stück zusätzlich ab und verschenkte es.',
     origin: 'custom',
     region: 'Frankreich, England, auch Deutschland',
     sources: [SOURCES.miles],

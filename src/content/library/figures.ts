@@ -5,7 +5,7 @@ export const FIGURE_LORE = {
   wildHunt: {
     id: 'wild-hunt',
     title: 'Die Wilde Jagd',
-    text: 'Im Sturm, erzählte man sich, reitet ein Heer ruheloser Toter: die Wilde Jagd oder das Wütende Heer. Mindestens seit dem 17. Jahrhundert verbindet die deutsche Sage es mit der Weihnachtszeit.',
+    text: 'Im Sturm, erzählte man sich, reitet ein Heer ruheloser Toter: die Wilde Jagd oder das Wütende Heer. Mindestens seit dem 17. Jahrhundert verbindet es die deutsche Sage mit der Weihnachtszeit.',
     origin: 'custom',
     region: 'Deutschland',
     sources: [SOURCES.miles],
@@ -21,7 +21,7 @@ export const FIGURE_LORE = {
   wanderingWoman: {
     id: 'wandering-woman',
     title: 'Eine Frau mit vielen Namen',
-    text: 'In der Mitte des Landes heißt sie Holle, im Süden Perchta oder Berchta, im Norden Frick, Gode oder Harke. In den Sagen zieht sie umher, belohnt und bestraft. Ob sie einmal eine Göttin war, ist umstritten.',
+    text: 'In Mitteldeutschland heißt sie Holle, im Süden Perchta oder Berchta, im Norden Frick, Gode oder Harke. In den Sagen zieht sie umher, belohnt und bestraft. Ob sie einmal eine Göttin war, ist umstritten.',
     origin: 'custom',
     region: 'Deutscher Sprachraum',
     sources: [SOURCES.miles],
@@ -37,7 +37,7 @@ export const FIGURE_LORE = {
   hollesFlax: {
     id: 'holles-flax',
     title: 'Frau Holla zieht umher',
-    text: 'Zu Weihnachten, erzählt die Sage, freut sich Frau Holla über frisch bestückte Spinnrocken und verspricht für jede Faser ein gutes Jahr. An Dreikönig muss sie zurück in den Hörselberg. Findet sie dann noch Flachs, gilt jede Faser ein böses Jahr. Darum räumten die Mägde am Abend zuvor die Rocken leer.',
+    text: 'Zu Weihnachten, erzählt die Sage, freut sich Frau Holla über frisch bestückte Spinnrocken und verspricht für jede Faser ein gutes Jahr. An Dreikönig muss sie zurück in den Hörselberg. Findet sie dann noch Flachs, droht sie für jede Faser ein böses Jahr an. Darum räumten die Mägde am Abend zuvor die Rocken leer.',
     origin: 'custom',
     region: 'Thüringen',
     sources: [SOURCES.grimmLegends],
@@ -53,7 +53,7 @@ export const FIGURE_LORE = {
   gaudensHunt: {
     id: 'gaudens-hunt',
     title: 'Fru Gauden und ihre Töchter',
-    text: 'Eine reiche Frau und ihre 24 Töchter fanden die Jagd schöner als den Himmel und wünschten sich, ewig zu jagen. Da wurden die Töchter zu Hunden, und der Wagen stieg in die Wolken. Längst sind sie ihren Wunsch leid, sagt die Sage. Nur in den Zwölften können Menschen sie wahrnehmen.',
+    text: 'Eine reiche Frau und ihre 24 Töchter, so geht die Sage, fanden die Jagd schöner als den Himmel und wünschten sich, ewig zu jagen. Da wurden die Töchter zu Hunden, und der Wagen stieg in die Wolken. Längst seien sie ihren Wunsch leid, heißt es, und nur in den Zwölften könnten Menschen sie wahrnehmen.',
     origin: 'custom',
     region: 'Mecklenburg',
     sources: [SOURCES.bartsch],
@@ -61,7 +61,7 @@ export const FIGURE_LORE = {
   janus: {
     id: 'janus',
     title: 'Janus an der Tür',
-    text: 'Bei den Römern öffnet Janus das Jahr, der Gott mit den zwei Gesichtern. Wie ein Türhüter sieht er beide: den, der kommt, und den, der geht.',
+    text: 'Bei den Römern eröffnet Janus, der Gott mit den zwei Gesichtern, das Jahr. Wie ein Türhüter sieht er beide: den, der kommt, und den, der geht.',
     origin: 'symbol',
     region: 'Rom',
     sources: [SOURCES.ovid],
@@ -69,7 +69,7 @@ export const FIGURE_LORE = {
   noiseAndSweeping: {
     id: 'noise-and-sweeping',
     title: 'Lärmen und Kehren',
-    text: 'In den Bräuchen dieser Zeit wird viel gelärmt und gekehrt. Gelehrte haben beides als ein Hinausschaffen gelesen: Was schadet, soll aus dem Haus.',
+    text: 'In den Bräuchen dieser Zeit wird viel gelärmt und gekehrt. Eine gelehrte Deutung sieht in beidem denselben Sinn: Was schadet, soll aus dem Haus.',
     origin: 'symbol',
     region: 'Gelehrte Deutung',
     sources: [SOURCES.miles],

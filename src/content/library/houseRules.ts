@@ -13,7 +13,7 @@ export const HOUSE_RULE_LORE = {
   noLaundry: {
     id: 'no-laundry',
     title: 'Keine Wäsche',
-    text: 'In den Zwölften wurde nicht gewaschen. Wer den Zaun behängt, sagte ein plattdeutscher Spruch, müsse auch den Kirchhof bekleiden. Man fürchtete also einen Todesfall in der Familie. Aufgeschrieben wurde das 1848.',
+    text: 'In den Zwölften blieb die Wäsche liegen. Wer den Zaun mit Tüchern behänge, sagte ein plattdeutscher Spruch, müsse auch den Kirchhof bekleiden. Gemeint war ein Todesfall in der Familie. Aufgeschrieben wurde das 1848.',
     origin: 'custom',
     region: 'Norddeutschland',
     sources: [SOURCES.kuhn],
@@ -21,7 +21,7 @@ export const HOUSE_RULE_LORE = {
   spinningBan: {
     id: 'spinning-ban',
     title: 'Das Spinnen ruht',
-    text: 'Hier war das Spinnen in diesen Nächten verboten, dort musste der Flachs vorher abgesponnen sein. Sonst, so hieß es, komme die umherziehende Frau und verderbe ihn.',
+    text: 'Hier war das Spinnen in diesen Nächten verboten, dort musste der Flachs vorher abgesponnen sein. Sonst, so hieß es, komme die Frau, die dann durchs Land zieht, und verderbe ihn.',
     origin: 'custom',
     region: 'Uckermark, Harz, Oberösterreich',
     sources: [SOURCES.miles],
@@ -45,7 +45,7 @@ export const HOUSE_RULE_LORE = {
   ironInHay: {
     id: 'iron-in-hay',
     title: 'Eisen im Heu',
-    text: 'Für die Zwölften steckte man eisernes Werkzeug ins Heu und hängte einen Feuerstahl in den Brunnen. Der Stall wurde so lange nicht ausgemistet.',
+    text: 'Für die Zwölften steckte man eisernes Werkzeug ins Heu und hängte einen Feuerstahl in den Brunnen. Der Stall wurde in dieser Zeit nicht ausgemistet.',
     origin: 'custom',
     region: 'Mecklenburg',
     sources: [SOURCES.bartsch],
@@ -61,7 +61,7 @@ export const HOUSE_RULE_LORE = {
   broomBinding: {
     id: 'broom-binding',
     title: 'Besen binden',
-    text: 'In den Zwölften band man Besen, am besten jeden Tag ein Stück. Im Frühjahr trieb man das Vieh über einen solchen Besen hinaus. Das sollte es schützen.',
+    text: 'In den Zwölften band man Besen, und am besten arbeitete man jeden Tag ein wenig daran. Im Frühjahr trieb man das Vieh über einen solchen Besen hinaus. Das sollte es schützen.',
     origin: 'custom',
     region: 'Uckermark, Mecklenburg, Prignitz',
     sources: [SOURCES.kuhn],

@@ -7,13 +7,13 @@ export const INCENSE_LORE = {
     title: 'Ein Zeugnis von 1534',
     text: 'Sebastian Franck schrieb 1534, in den zwölf Nächten von Weihnachten bis Dreikönig räuchere jedes Haus an jedem Tag. Der Rauch sollte gegen Teufel, Gespenster und Zauberei helfen.',
     origin: 'custom',
-    region: 'Deutscher Sprachraum',
+    region: 'Ohne Ortsangabe, 16. Jahrhundert',
     sources: [SOURCES.tischner],
   },
   householdProcession: {
     id: 'household-procession',
     title: 'Der Gang durchs Haus',
-    text: 'Bei Einbruch der Nacht ging das ganze Haus durch alle Räume und Nebengebäude. Die Bäuerin trug Räuchergefäß und Weihwasser. Beräuchert wurden Menschen, Tiere und sogar das Weihnachtsbrot.',
+    text: 'Bei Einbruch der Nacht zogen alle, die zum Hof gehörten, durch jeden Raum und jedes Nebengebäude. Die Bäuerin trug Räuchergefäß und Weihwasser. Beräuchert wurden Menschen, Tiere und sogar das Weihnachtsbrot.',
     origin: 'custom',
     region: 'Tirol',
     sources: [SOURCES.miles],
@@ -45,7 +45,7 @@ export const INCENSE_LORE = {
   whiteSage: {
     id: 'white-sage',
     title: 'Weißer Salbei',
-    text: 'Wild wächst er nur im Süden Kaliforniens und im Norden von Baja California, wo er indigenen Gemeinschaften heilig ist. Seit den 1960er-Jahren verbrennen ihn auch Außenstehende, und der Handel treibt das illegale Sammeln an. Ein Alpenbrauch ist er nicht.',
+    text: 'Wild wächst er nur im Süden Kaliforniens und im Norden von Baja California, wo er indigenen Gemeinschaften heilig ist. Seit den 1960er-Jahren verbrennen ihn auch Außenstehende, und für den Handel wird er illegal gesammelt. Ein Alpenbrauch ist er nicht.',
     origin: 'modern',
     region: 'Kalifornien, Baja California',
     sources: [SOURCES.cnps, SOURCES.independent],
@@ -53,7 +53,7 @@ export const INCENSE_LORE = {
   incenseToday: {
     id: 'incense-today',
     title: 'Wenn du räuchern möchtest',
-    text: 'Räuchern duftet, mehr versprechen wir nicht. Unsere Rituale kommen ohne aus. Falls du es magst: Leg die Kohle mit einer Zange auf Sand in eine feuerfeste Schale und bleib dabei. Sie kann zwei Stunden glühen. Lösch sie in Wasser und lüfte danach gut.',
+    text: 'Räuchern duftet, mehr versprechen wir nicht. Für unsere Rituale brauchst du es nicht. Falls du es magst: Leg die Kohle mit einer Zange auf Sand in eine feuerfeste Schale und bleib dabei. Sie kann bis zu zwei Stunden glühen. Lösch sie in Wasser und lüfte danach gut.',
     origin: 'modern',
     region: 'Zwölfnacht',
     sources: [],

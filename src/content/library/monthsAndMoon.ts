@@ -13,7 +13,7 @@ export const MONTHS_AND_MOON_LORE = {
   hornung: {
     id: 'hornung',
     title: 'Hornung',
-    text: 'Als einziger unserer zwölf Monatsnamen steht der des Februars unverändert bei Einhard. Er lebte in Mundarten und Wetterregeln weiter. Meist versteht man ihn als „der zu kurz Gekommene“, weil ihm Tage fehlen. Volkstümlich denkt man an abgeworfene Geweihe. Geklärt ist es nicht.',
+    text: 'Als einziger unserer zwölf Monatsnamen steht der des Februars unverändert bei Einhard. Er lebte in Mundarten und Wetterregeln weiter. Meist deutet man das Wort als „der zu kurz Gekommene“, weil dem Monat Tage fehlen. Volkstümlich denkt man an abgeworfene Geweihe. Geklärt ist es nicht.',
     origin: 'custom',
     region: 'Deutscher Sprachraum',
     sources: [SOURCES.einhard, SOURCES.ewa],
@@ -37,10 +37,10 @@ export const MONTHS_AND_MOON_LORE = {
   recentMonthNames: {
     id: 'recent-month-names',
     title: 'Namen, die älter klingen, als sie sind',
-    text: 'Unsere zwölf Monatsnamen sind teils mittelalterlich, teils aus dem 19. Jahrhundert. Hartung, Scheiding, Gilbhart und Nebelung stehen 1888 in einem nationalistischen Aufsatz, der offen Altes und Neues mischt. Der „Julmonat“ wird Friedrich Ludwig Jahn zugeschrieben, Ernting fanden wir nur in neueren Listen.',
+    text: 'Unsere zwölf Monatsnamen sind teils mittelalterlich, teils aus dem 19. Jahrhundert. Hartung, Scheiding, Gilbhart und Nebelung stehen 1888 in einem nationalistischen Aufsatz, der offen Altes und Neues mischt. Der „Julmonat“ wird Friedrich Ludwig Jahn zugeschrieben. Ernting fanden wir nur in neueren Listen.',
     origin: 'modern',
     region: 'Hessen, 1888',
-    sources: [SOURCES.hessenland, SOURCES.regionalHistory],
+    sources: [SOURCES.hessenland, SOURCES.regionalHistory, SOURCES.zwettl],
   },
   nationalistMonthNames: {
     id: 'nationalist-month-names',
@@ -53,7 +53,7 @@ export const MONTHS_AND_MOON_LORE = {
   romanYear: {
     id: 'roman-year',
     title: 'Als das Jahr im März begann',
-    text: 'Nach römischer Überlieferung hatte das Jahr des Romulus zehn Monate und begann im März. Numa habe zwei hinzugefügt. Ovid verweist auf die gezählten Namen: September bis Dezember bedeuten noch heute der siebte bis zehnte.',
+    text: 'Nach römischer Überlieferung hatte das Jahr des Romulus zehn Monate und begann im März. Numa habe zwei hinzugefügt. Ovid verweist auf die Monate, die nach Zahlen heißen: Dem Namen nach ist der September bis heute der siebte, der Dezember der zehnte.',
     origin: 'custom',
     region: 'Rom',
     sources: [SOURCES.ovid],
@@ -77,7 +77,7 @@ export const MONTHS_AND_MOON_LORE = {
   approximateMoon: {
     id: 'approximate-moon',
     title: 'Unser Mond ist eine Näherung',
-    text: 'Die App rechnet mit der mittleren Dauer eines Mondumlaufs und rundet auf acht Phasen. Deshalb steht „Vollmond“ an drei oder vier Abenden da. Etwa an jedem zehnten Abend liegt die Anzeige eine Phase neben der genauen Rechnung. Im Zweifel hat der Himmel recht.',
+    text: 'Die App rechnet mit der mittleren Zeit von Neumond zu Neumond und rundet auf acht Phasen. Deshalb steht „Vollmond“ an drei oder vier Abenden da. Etwa an jedem zehnten Abend liegt die Anzeige eine Phase neben der genauen Rechnung. Im Zweifel hat der Himmel recht.',
     origin: 'modern',
     region: 'Zwölfnacht',
     sources: [],

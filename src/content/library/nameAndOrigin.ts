@@ -5,10 +5,10 @@ export const NAME_AND_ORIGIN_LORE = {
   wordOrigin: {
     id: 'word-origin',
     title: 'Rau oder Rauch?',
-    text: 'Woher das Wort kommt, ist umstritten. Die einen denken an das mittelhochdeutsche „rûch“, haarig, und an Gestalten im Pelz. Die anderen an den Rauch, mit dem man durchs Haus ging. Heute schreibt man „Raunächte“, wir bleiben bei der älteren Form mit h.',
+    text: 'Woher das Wort kommt, ist umstritten. Die einen denken an das mittelhochdeutsche „rûch“, haarig, und an Gestalten im Pelz, die anderen an den Rauch, mit dem man durchs Haus ging. Heute schreibt man „Raunächte“; wir bleiben bei der älteren Form mit h.',
     origin: 'custom',
     region: 'Deutscher Sprachraum',
-    sources: [SOURCES.gfds, SOURCES.tischner],
+    sources: [SOURCES.gfds, SOURCES.tischner, SOURCES.wikipediaRaunacht],
   },
   regionalNames: {
     id: 'regional-names',
@@ -28,8 +28,8 @@ export const NAME_AND_ORIGIN_LORE = {
   },
   countingTheNights: {
     id: 'counting-the-nights',
-    title: 'Wann die zwölf beginnen',
-    text: 'Meist zählte man von Weihnachten bis zum 6. Januar. In Teilen Bayerns reichte die Spanne vom Thomastag bis Neujahr, in Teilen Mecklenburgs waren es die ersten zwölf Januartage. Vielerorts in Schlesien galten die zwölf Tage vor Weihnachten.',
+    title: 'Wann die Zwölften beginnen',
+    text: 'Meist zählte man von Weihnachten bis zum 6. Januar. In Teilen Bayerns reichte die Spanne vom Thomastag bis Neujahr, in Teilen Mecklenburgs waren es die ersten zwölf Januartage. In Schlesien meinte man vielerorts die zwölf Tage vor Weihnachten.',
     origin: 'custom',
     region: 'Bayern, Mecklenburg, Schlesien',
     sources: [SOURCES.frazer],
@@ -37,7 +37,7 @@ export const NAME_AND_ORIGIN_LORE = {
   fourMainNights: {
     id: 'four-main-nights',
     title: 'Die vier Rauchnächte',
-    text: 'An vier Abenden wurden Haus und Hof ausgeräuchert und mit Weihwasser besprengt: vor dem Thomastag, vor Weihnachten, vor Neujahr und vor Dreikönig. An diese vier halten sich auch unsere Hauptnächte.',
+    text: 'An vier Abenden wurden Haus und Hof ausgeräuchert und mit Weihwasser besprengt: vor dem Thomastag, vor Weihnachten, vor Neujahr und vor Dreikönig. An diese vier lehnen sich unsere Hauptnächte an.',
     origin: 'custom',
     region: 'Ober- und Niederösterreich',
     sources: [SOURCES.miles],
@@ -45,7 +45,7 @@ export const NAME_AND_ORIGIN_LORE = {
   threeOrFourNights: {
     id: 'three-or-four-nights',
     title: 'Drei, vier oder dreizehn',
-    text: 'Über die Zahl der Hauptnächte war man sich nie einig. In der Steiermark waren es drei, in Tirol vier, und eine Liste rechnet dort den 6. Dezember dazu. Die ganze Zeit wurde auch „Dreizehn Nächte“ genannt.',
+    text: 'Wie viele Hauptnächte es gab, hing von der Gegend ab. In der Steiermark waren es drei, in Tirol vier, und eine Liste rechnet dort den 6. Dezember dazu. Die ganze Zeit wurde auch „Dreizehn Nächte“ genannt.',
     origin: 'custom',
     region: 'Österreich, Deutschland',
     sources: [SOURCES.meyers, SOURCES.tischner],
@@ -69,7 +69,7 @@ export const NAME_AND_ORIGIN_LORE = {
   disputedAge: {
     id: 'disputed-age',
     title: 'Wie alt sind die Rauhnächte?',
-    text: 'Clement Miles hielt die zwölf Tage für eine Schöpfung der Kirche, James Frazer für einen heidnischen Rest. Einen vorchristlichen Beleg für ein deutsches Fest der zwölf Nächte nennt in den herangezogenen Stellen keiner von beiden. Die meisten Bräuche wurden im 19. Jahrhundert aufgeschrieben.',
+    text: 'Clement Miles hielt die zwölf Tage für eine Schöpfung der Kirche, James Frazer für ein heidnisches Überbleibsel. Einen vorchristlichen Beleg für ein deutsches Fest der zwölf Nächte nennt an den Stellen, die wir kennen, keiner von beiden. Die Bräuche in dieser Bibliothek wurden meist im 19. Jahrhundert aufgeschrieben.',
     origin: 'symbol',
     region: 'Gelehrte Deutung',
     sources: [SOURCES.miles, SOURCES.frazer],
@@ -77,7 +77,7 @@ export const NAME_AND_ORIGIN_LORE = {
   countingByNights: {
     id: 'counting-by-nights',
     title: 'In Nächten zählen',
-    text: 'Der Römer Tacitus berichtet, die Germanen hätten die Zeit in Nächten gezählt und sich bei Neumond oder Vollmond versammelt. Von Rauhnächten spricht er mit keinem Wort.',
+    text: 'Der Römer Tacitus berichtet, die Germanen hätten die Zeit in Nächten gezählt und sich bei Neumond oder Vollmond versammelt. Von Rauhnächten ist dabei nicht die Rede.',
     origin: 'custom',
     region: 'Germanien, um das Jahr 100',
     sources: [SOURCES.tacitus],

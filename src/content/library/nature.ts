@@ -21,7 +21,7 @@ export const NATURE_LORE = {
   shareForAnimals: {
     id: 'share-for-animals',
     title: 'Von allem ein Teil',
-    text: 'Im Erzgebirge bekamen die Tiere im Stall in dieser Zeit mehr Futter als sonst. Dazu gab es für sie von allem etwas, was bei den Menschen auf dem Tisch stand.',
+    text: 'Im Erzgebirge bekamen die Tiere im Stall in dieser Zeit mehr Futter als sonst. Und von allem, was bei den Menschen auf dem Tisch stand, erhielten sie ihren Teil.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.john],
@@ -53,7 +53,7 @@ export const NATURE_LORE = {
   mistletoe: {
     id: 'mistletoe',
     title: 'Die Mistel',
-    text: 'Die Mistel steht für Heilung und Schutz, man nannte sie die Allheilende. Der Kuss unter ihrem Zweig ist eine englische Sitte.',
+    text: 'Die Mistel steht für Heilung und Schutz; man nannte sie die Allheilende. Der Kuss unter ihrem Zweig ist eine englische Sitte.',
     origin: 'symbol',
     region: 'Europa',
     sources: [SOURCES.miles],
@@ -69,7 +69,7 @@ export const NATURE_LORE = {
   hearthRenewal: {
     id: 'hearth-renewal',
     title: 'Das Holz im Herd',
-    text: 'Den Holzklotz, der zu Weihnachten ins Feuer kam, haben Gelehrte verschieden gelesen. Die einen sahen in ihm die wiederkehrende Sonne, die anderen die jährliche Erneuerung des häuslichen Herdes.',
+    text: 'Den Holzklotz, der zu Weihnachten ins Feuer kam, haben Gelehrte verschieden gedeutet. Die einen sahen in ihm die wiederkehrende Sonne, die anderen die jährliche Erneuerung des häuslichen Herdes.',
     origin: 'symbol',
     region: 'Gelehrte Deutung',
     sources: [SOURCES.miles],

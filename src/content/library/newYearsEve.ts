@@ -29,7 +29,7 @@ export const NEW_YEARS_EVE_LORE = {
   midnightBells: {
     id: 'midnight-bells',
     title: 'Alle Glocken',
-    text: 'Um Mitternacht läuteten alle Glocken. Mancherorts wurde vom Turm geblasen, und auf dem Marktplatz sang man. So ist es 1862 aus dem Erzgebirge beschrieben.',
+    text: 'In der Silvesternacht läuteten um zwölf alle Glocken. Mancherorts wurde vom Turm geblasen, und auf dem Marktplatz sang man. So ist es 1862 aus dem Erzgebirge beschrieben.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.spiess],
@@ -37,7 +37,7 @@ export const NEW_YEARS_EVE_LORE = {
   leadPouring: {
     id: 'lead-pouring',
     title: 'Bleigießen',
-    text: 'Man goss geschmolzenes Blei in Wasser und deutete die Form: ein Schiff als Reise, ein Herz als Liebe. Bitte mach das nicht nach. Erhitztes Blei gibt giftige Dämpfe ab, und die Sets sind seit 2018 aus dem Handel.',
+    text: 'Man goss geschmolzenes Blei in Wasser und deutete die Form: ein Schiff als Reise, ein Herz als Liebe. Bitte mach das nicht nach. Erhitztes Blei gibt giftige Dämpfe ab, und seit 2018 halten EU-Grenzwerte die Sets aus dem Handel.',
     origin: 'custom',
     region: 'Deutschland',
     sources: [SOURCES.miles, SOURCES.brLeadPouring],
@@ -45,7 +45,7 @@ export const NEW_YEARS_EVE_LORE = {
   bellRace: {
     id: 'bell-race',
     title: 'Wettlauf zur Glocke',
-    text: 'In der Neujahrsnacht lief man im Dorf um die Wette, um zuerst die Glocke zu läuten. Wer gewann, so hieß es, bekomme die höchste Gerste.',
+    text: 'In der Neujahrsnacht wollte im Dorf jeder als Erster die Glocke läuten. Wer den Wettlauf gewann, dem sollte die Gerste am höchsten wachsen.',
     origin: 'custom',
     region: 'Mecklenburg',
     sources: [SOURCES.bartsch],
@@ -69,7 +69,7 @@ export const NEW_YEARS_EVE_LORE = {
   orchardDance: {
     id: 'orchard-dance',
     title: 'Tanz im Obstgarten',
-    text: 'In Hildesheim galt der Silvesterbesuch den Obstbäumen. Man tanzte um sie herum und sang dazu.',
+    text: 'In Hildesheim tanzte man an Silvester um die Obstbäume und sang dazu.',
     origin: 'custom',
     region: 'Hildesheim',
     sources: [SOURCES.miles],
@@ -85,7 +85,7 @@ export const NEW_YEARS_EVE_LORE = {
   crossroads: {
     id: 'crossroads',
     title: 'Am Kreuzweg',
-    text: 'Wer sich in der Neujahrsnacht auf einen Kreuzweg stellte, dorthin, wo zwei Wege einander schneiden, der konnte nach mecklenburgischem Glauben in den Himmel sehen.',
+    text: 'Wer sich in der Neujahrsnacht dorthin stelle, wo zwei Wege sich kreuzen, der könne in den Himmel sehen. So glaubte man in Mecklenburg.',
     origin: 'custom',
     region: 'Mecklenburg',
     sources: [SOURCES.bartsch],

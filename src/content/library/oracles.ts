@@ -13,7 +13,7 @@ export const ORACLE_LORE = {
   weatherDays: {
     id: 'weather-days',
     title: 'Lostage',
-    text: 'Das Wetter jedes der zwölf Tage sollte für einen Monat des neuen Jahres stehen. Daran glaubten auch früher nicht alle. Ein Lexikon von 1841 nennt die Regel bereits grundlos.',
+    text: 'Das Wetter jedes der zwölf Tage sollte für einen Monat des neuen Jahres stehen. Daran glaubten auch früher nicht alle: Schon ein Lexikon von 1841 nennt die Regel unbegründet.',
     origin: 'custom',
     region: 'Deutschland, Österreich',
     sources: [SOURCES.brockhaus, SOURCES.frazer],
@@ -23,13 +23,13 @@ export const ORACLE_LORE = {
     title: 'Der Kalender wird gemacht',
     text: 'In diesen Tagen, sagte man in Brake, werde der Kalender gemacht. Raureif galt dabei als Zeichen für ein fruchtbares Jahr.',
     origin: 'custom',
-    region: 'Brake in Oldenburg',
+    region: 'Brake im Oldenburger Land',
     sources: [SOURCES.strackerjan],
   },
   twelveCircles: {
     id: 'twelve-circles',
     title: 'Zwölf Kreise über der Tür',
-    text: 'Man zeichnete zwölf Kreise über die Tür oder auf Papier und teilte jeden in vier Viertel. War ein Teil des Tages trüb, wurde sein Viertel schraffiert. War er klar, blieb es leer.',
+    text: 'Man zeichnete zwölf Kreise über die Tür oder auf Papier und teilte jeden in Viertel, um das Wetter der zwölf Tage festzuhalten. War ein Teil des Tages trüb, wurde sein Viertel schraffiert. War er klar, blieb es leer.',
     origin: 'custom',
     region: 'Schwaben, ähnlich im Erzgebirge',
     sources: [SOURCES.frazer, SOURCES.john],
@@ -53,7 +53,7 @@ export const ORACLE_LORE = {
   frostFlowers: {
     id: 'frost-flowers',
     title: 'Eisblumen und Eiszapfen',
-    text: 'Auch das Fenster wurde gelesen. Eisblumen auf der Scheibe deutete man als fruchtbares Jahr, lange Eiszapfen als langen Flachs.',
+    text: 'Eisblumen am Fenster galten als Zeichen für ein fruchtbares Jahr. Hingen die Eiszapfen lang, so sollte auch der Flachs lang werden.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.john],
@@ -61,7 +61,7 @@ export const ORACLE_LORE = {
   nutshellBoats: {
     id: 'nutshell-boats',
     title: 'Lichter in Nussschalen',
-    text: 'Am Heiligen Abend, aber auch an anderen Tagen, setzte man Nussschalen mit kleinen Kerzen aufs Wasser und sah ihnen zu. Trieben zwei zueinander, so las man darin ein Paar.',
+    text: 'Am Heiligen Abend, aber auch an anderen Tagen, setzte man Nussschalen mit kleinen Kerzen aufs Wasser. Trieben zwei zueinander, so sah man darin ein Paar.',
     origin: 'custom',
     region: 'Deutschland',
     sources: [SOURCES.miles],
@@ -69,7 +69,7 @@ export const ORACLE_LORE = {
   threeBowls: {
     id: 'three-bowls',
     title: 'Salz, Brot oder Münze',
-    text: 'Unter Schüsseln versteckte man Salz, Brot und eine Münze und wählte eine davon, ohne zu wissen, was darunter lag. Das Salz stand für Kummer, das Brot für genug zu essen, die Münze für Reichtum.',
+    text: 'Salz, Brot und eine Münze wurden unter Schüsseln versteckt. Dann wählte man eine Schüssel, ohne zu wissen, was darunterlag. Das Salz stand für Kummer, das Brot für einen gedeckten Tisch, die Münze für Reichtum.',
     origin: 'custom',
     region: 'Erzgebirge',
     sources: [SOURCES.john],

@@ -5,7 +5,7 @@ export const PERCHTA_NIGHT_LORE = {
   shiningNight: {
     id: 'shining-night',
     title: 'Die Nacht der Percht',
-    text: 'Der Percht gehört vor allem der Abend vor Dreikönig. In Kärnten hieß das Fest Berchtentag. Ihr Name geht vielleicht auf ein altes Wort für die „leuchtende Nacht“ zurück, sicher ist das nicht.',
+    text: 'Mit keinem Abend ist die Percht so eng verbunden wie mit dem vor Dreikönig; in Kärnten hieß das Fest sogar Berchtentag. Vielleicht geht ihr Name auf ein altes Wort für die „leuchtende Nacht“ zurück. Sicher ist das nicht.',
     origin: 'custom',
     region: 'Süddeutschland, Österreich',
     sources: [SOURCES.miles],
@@ -13,7 +13,7 @@ export const PERCHTA_NIGHT_LORE = {
   perchtaMilk: {
     id: 'perchta-milk',
     title: 'Perchtlmilch',
-    text: 'Das ganze Haus aß Milch mit Brot. Der Rest blieb samt den Löffeln über Nacht stehen, für die Percht und ihre Kinderschar. Am Morgen sah man nach, ob sich ein Löffel bewegt hatte. Noch 1964 ist der Brauch belegt.',
+    text: 'Am Abend vor Dreikönig aßen alle im Haus Milch mit Brot. Der Rest blieb samt den Löffeln über Nacht stehen, für die Percht und ihre Kinderschar. Am Morgen sah man nach, ob sich ein Löffel bewegt hatte. Noch 1964 ist der Brauch belegt.',
     origin: 'custom',
     region: 'Steirisches Ennstal und andernorts',
     sources: [SOURCES.krause, SOURCES.sagenAt, SOURCES.folkloreEuropaea],
@@ -21,7 +21,7 @@ export const PERCHTA_NIGHT_LORE = {
   chalkedDoors: {
     id: 'chalked-doors',
     title: 'Die feiste Rauhnacht',
-    text: 'Jeder Raum wurde ausgeräuchert. An jede Tür schrieb man mit geweihter Kreide drei Kreuze und die Anfangsbuchstaben von Kaspar, Melchior und Balthasar. Das Abendessen war so reichlich, dass die Nacht die „feiste“ hieß.',
+    text: 'Vor Dreikönig wurde jeder Raum ausgeräuchert. An jede Tür schrieb man mit geweihter Kreide drei Kreuze und die Anfangsbuchstaben von Kaspar, Melchior und Balthasar. Das Abendessen war so reichlich, dass die Nacht die „feiste“ hieß.',
     origin: 'custom',
     region: 'Österreich',
     sources: [SOURCES.sagenAt],
@@ -29,7 +29,7 @@ export const PERCHTA_NIGHT_LORE = {
   maskedRun: {
     id: 'masked-run',
     title: 'Das Berchtenlaufen',
-    text: 'Maskierte junge Männer liefen mit Kuhglocken und Peitschen umher. Einst sollen es zwei- oder dreihundert gewesen sein.',
+    text: 'In den Ostalpen liefen maskierte junge Männer mit Kuhglocken und Peitschen umher. Einst sollen es zwei- oder dreihundert gewesen sein.',
     origin: 'custom',
     region: 'Ostalpen',
     sources: [SOURCES.miles],
@@ -45,7 +45,7 @@ export const PERCHTA_NIGHT_LORE = {
   fastingDish: {
     id: 'fasting-dish',
     title: 'Zemmede',
-    text: 'Am Abend vor Dreikönig, hieß es im Orlagau, sieht Perchta in den Spinnstuben nach dem Rechten. Zu essen hatte man Zemmede, eine Fastenspeise aus Mehl, Milch und Wasser.',
+    text: 'Am Abend vor Dreikönig, hieß es im Orlagau, sieht Perchta in den Spinnstuben nach dem Rechten. Auf den Tisch musste Zemmede kommen, eine Fastenspeise aus Mehl, Milch und Wasser.',
     origin: 'custom',
     region: 'Orlagau in Thüringen',
     sources: [SOURCES.miles],
@@ -77,7 +77,7 @@ export const PERCHTA_NIGHT_LORE = {
   thirteenFires: {
     id: 'thirteen-fires',
     title: 'Zwölf Feuer und ein großes',
-    text: 'Am 5. Januar entzündete man auf einem Weizenfeld zwölf kleine Feuer und ein größeres. Der Forscher James Frazer las die zwölf als Tage oder Monate. Ein Beleg für die 13 Wünsche ist das nicht, auch wenn die Zahl passt.',
+    text: 'Am 5. Januar entzündete man auf einem Weizenfeld zwölf kleine Feuer und ein größeres. Der Forscher James Frazer deutete die zwölf als Tage oder Monate. Ein Beleg für die 13 Wünsche ist das nicht, auch wenn die Zahl passt.',
     origin: 'symbol',
     region: 'Herefordshire und Gloucestershire in England',
     sources: [SOURCES.miles, SOURCES.frazer],

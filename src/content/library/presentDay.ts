@@ -5,7 +5,7 @@ export const PRESENT_DAY_LORE = {
   thirteenWishes: {
     id: 'thirteen-wishes',
     title: 'Die 13 Wünsche',
-    text: 'Dreizehn Zettel, in jeder Nacht wird einer ungelesen verbrannt, der letzte ist die eigene Aufgabe. Das Ritual ist in den sozialen Medien verbreitet, wer es erfunden hat, ist unbekannt. In den historischen Quellen fanden wir es nicht; unser frühester datierter Beleg ist vom Dezember 2021. Versiegeln und Zerreißen sind unsere Zutaten.',
+    text: 'Man schreibt dreizehn Wünsche auf Zettel und verbrennt in jeder Nacht einen ungelesen. Um den letzten kümmert man sich selbst. Das Ritual ist in den sozialen Medien verbreitet. Wer es erfunden hat, ist unbekannt. In den historischen Quellen fanden wir es nicht; unser frühester datierter Beleg ist vom Dezember 2021. Das Versiegeln und das Zerreißen haben wir hinzugefügt.',
     origin: 'modern',
     region: 'Deutscher Sprachraum',
     sources: [SOURCES.wdr, SOURCES.myHeimat],
@@ -13,18 +13,18 @@ export const PRESENT_DAY_LORE = {
   archetypes: {
     id: 'archetypes',
     title: 'Zwölf Archetypen',
-    text: 'Archetypen stammen aus der Psychologie des 20. Jahrhunderts. Bei C. G. Jung haben sie keine feste Zahl, unsere zwölf folgen Carol S. Pearson. Sie mit den Rauhnächten zu verbinden, ist ein heutiger Gedanke. Welcher zu welcher Nacht gehört, haben wir selbst entschieden.',
+    text: 'Archetypen stammen aus der Psychologie des 20. Jahrhunderts. Bei C. G. Jung haben sie keine feste Zahl; unsere zwölf folgen Carol S. Pearson. Sie mit den Rauhnächten zu verbinden, ist ein heutiger Gedanke. Welcher zu welcher Nacht gehört, haben wir selbst entschieden.',
     origin: 'modern',
     region: 'Psychologie des 20. Jahrhunderts',
-    sources: [SOURCES.pearson, SOURCES.guggisberg],
+    sources: [SOURCES.pearson, SOURCES.wikipediaArchetype, SOURCES.guggisberg],
   },
   journaling: {
     id: 'journaling',
-    title: 'Tagebuch und Fragen',
-    text: 'In den Rauhnächten Tagebuch zu führen und Fragen an sich selbst zu richten, kommt aus neueren Ratgebern. Entfernte Verwandte gibt es: Auch früher achtete man in diesen Tagen auf Wetter und Träume.',
+    title: 'Journal und Fragen',
+    text: 'Der Gedanke, in den Rauhnächten ein Journal zu führen und sich selbst Fragen zu stellen, kommt aus neueren Ratgebern. Entfernte Verwandte gibt es: Auch früher achtete man in diesen Tagen auf Wetter und Träume.',
     origin: 'modern',
     region: 'Deutscher Sprachraum',
-    sources: [SOURCES.selfCareWorkbook],
+    sources: [SOURCES.selfCareWorkbook, SOURCES.john],
   },
   themesAndCards: {
     id: 'themes-and-cards',
@@ -37,7 +37,7 @@ export const PRESENT_DAY_LORE = {
   visionBoards: {
     id: 'vision-boards',
     title: 'Vision Boards',
-    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Eine Wirkung versprechen wir nicht. Es gibt sogar Hinweise, dass weniger handelt, wer sich den Erfolg nur ausmalt. Nimm deine Collage als Merkzettel.',
+    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Eine Wirkung versprechen wir nicht. Manches deutet sogar darauf hin, dass Menschen weniger tun, wenn sie sich den Erfolg ausmalen. Nimm dein Vision Board als Merkzettel.',
     origin: 'modern',
     region: 'International',
     sources: [SOURCES.apartmentTherapy, SOURCES.wikipediaDreamBoard],
@@ -45,7 +45,7 @@ export const PRESENT_DAY_LORE = {
   closingNights: {
     id: 'closing-nights',
     title: 'Sperrnächte',
-    text: 'Vom 8. bis zum 21. Dezember soll man in den Sperrnächten oder Dunkelnächten das Jahr abschließen. Gefunden haben wir sie nur auf Coaching-Seiten und in Blogs. Dort heißen sie sehr alt, ein Beleg stand in den herangezogenen Abschnitten nicht.',
+    text: 'Vom 8. bis zum 21. Dezember soll man in den Sperrnächten oder Dunkelnächten das Jahr abschließen. Gefunden haben wir sie nur auf Coaching-Seiten und in Blogs. Dort gelten sie als sehr alt; einen Beleg nennen die Abschnitte, die wir kennen, nicht.',
     origin: 'modern',
     region: 'Deutscher Sprachraum',
     sources: [SOURCES.baumgartner],
@@ -53,7 +53,7 @@ export const PRESENT_DAY_LORE = {
   perchtenShows: {
     id: 'perchten-shows',
     title: 'Perchten von heute',
-    text: 'Bei heutigen Perchtenschauen sieht man Gruselmasken aus Latex. Ein Arbeitskreis für Heimatgeschichte beschreibt diese Auftritte als inszeniert und oft touristisch, anders als den älteren Brauch.',
+    text: 'Bei manchen Perchtenshows sieht man heute Gruselmasken aus Latex. Ein Arbeitskreis für Heimatgeschichte beschreibt diese Auftritte als inszeniert und oft touristisch und grenzt sie vom älteren Brauch ab.',
     origin: 'modern',
     region: 'Aus Bayern berichtet',
     sources: [SOURCES.mitterfels],

@@ -5,7 +5,7 @@ export const THOMAS_NIGHT_LORE = {
   doubtingThomas: {
     id: 'doubting-thomas',
     title: 'Die Nacht des Zweiflers',
-    text: 'Thomas habe die längste Nacht bekommen, weil er am längsten zweifelte: So erklärte man es sich im Volk. Von nun an, sagt ein Spruch, wächst der Tag um einen Hahnenschrei. Ob die Nacht vor oder nach dem 21. Dezember gemeint ist, geben die Quellen verschieden an.',
+    text: 'Thomas habe die längste Nacht bekommen, weil er am längsten zweifelte: So erklärte man es sich im Volk. Von nun an, sagt ein Spruch, wächst der Tag um einen Hahnenschrei. Streng genommen ist die Thomasnacht die Nacht auf den 21. Dezember; manche Quellen nennen die Nacht danach.',
     origin: 'symbol',
     region: 'Deutscher Sprachraum',
     sources: [SOURCES.schoenmueller, SOURCES.wikipediaThomasDay],
@@ -37,7 +37,7 @@ export const THOMAS_NIGHT_LORE = {
   spinningNight: {
     id: 'spinning-night',
     title: 'Die Durchspinn-Nacht',
-    text: 'Weil das Spinnen danach ruhen musste, arbeiteten die Frauen in dieser Nacht vor. In den Pausen gab es Gebäck, Musik und Tanz. So berichtet es ein neuerer Zeitungsbeitrag aus Franken.',
+    text: 'Weil das Spinnen danach ruhen musste, arbeiteten die Frauen in der Thomasnacht vor. In den Pausen gab es Gebäck, Musik und Tanz. So berichtet es ein neuerer Zeitungsbeitrag aus Franken.',
     origin: 'custom',
     region: 'Franken',
     sources: [SOURCES.schoenmueller],
@@ -45,7 +45,7 @@ export const THOMAS_NIGHT_LORE = {
   thomasDonkey: {
     id: 'thomas-donkey',
     title: 'Der Domesesel',
-    text: 'Wer am Thomastag als letztes Kind in die Schule kam, hieß im Westfalen des 19. Jahrhunderts „Domesesel“, Thomasesel. Zur Nacht gehörte ein kräftiges Essen, das den Mangel fernhalten sollte.',
+    text: 'Das Kind, das am Thomastag als letztes in die Schule kam, hieß im Westfalen des 19. Jahrhunderts „Domesesel“, also Thomasesel. Zur Nacht gehörte ein kräftiges Essen, das den Mangel fernhalten sollte.',
     origin: 'custom',
     region: 'Westfalen',
     sources: [SOURCES.miles],

@@ -4,13 +4,8 @@ import { createDeviceStorage } from '../../src/services/storage';
 import type { DevPlatform } from '../devEnvironment';
 import { type DevOptions, devOptionsSchema } from '../devOptions';
 import { createFakeServices } from '../services.fake';
+import { imitatePhone } from './imitatePhone';
 import { createBrowserMediaServices } from './mediaServices';
-
-/** Makes the browser's text fields grow and its scroll bars vanish, as on a phone. */
-const PHONE_STYLES = `
-  textarea { field-sizing: content; }
-  * { scrollbar-width: none; }
-`;
 
 /** Removes the dev options from the URL, so that a reload does not replace the data again. */
 function takeUrlOptions(): DevOptions {
@@ -22,9 +17,7 @@ function takeUrlOptions(): DevOptions {
 }
 
 export function createBrowserPlatform(): DevPlatform {
-  document.head.append(
-    Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),
-  );
+  imitatePhone();
   const media = createBrowserMediaServices();
   return {
     services: {

@@ -29,8 +29,13 @@ const SWITCH_CHOICES = [
   { value: '1', label: 'on' },
 ];
 
-const SECTIONS: { name: keyof DevOptions; title: string; choices: ChoiceOption<string>[] }[] = [
-  { name: 'now', title: 'Clock', choices: getClockPresets() },
+interface Section {
+  name: keyof DevOptions;
+  title: string;
+  choices: ChoiceOption<string>[];
+}
+
+const OPTION_SECTIONS: Section[] = [
   { name: 'scenario', title: 'Scenario (replaces all data)', choices: toChoices(SCENARIO_NAMES) },
   { name: 'unlocked', title: 'Unlocked', choices: SWITCH_CHOICES },
   { name: 'billingOutcome', title: 'Billing outcome', choices: toChoices(BILLING_OUTCOMES) },
@@ -46,6 +51,11 @@ const SECTIONS: { name: keyof DevOptions; title: string; choices: ChoiceOption<s
 /** A handle at the left edge that opens the dev options. Each change restarts the app. */
 export function DevPanel({ options, now, onChange }: DevPanelProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  // Fixed at the start, so that every preset stays within one season.
+  const [sections] = useState<Section[]>(() => [
+    { name: 'now', title: 'Clock', choices: getClockPresets(now) },
+    ...OPTION_SECTIONS,
+  ]);
   const handleClose = (): void => setIsOpen(false);
   if (!isOpen) {
     return (
@@ -61,7 +71,7 @@ export function DevPanel({ options, now, onChange }: DevPanelProps): ReactElemen
       <ScrollView contentContainerStyle={styles.panel}>
         <AppText variant="heading">{now.toLocaleString('de-DE')}</AppText>
         <Button label="Back to the app" onPress={handleClose} />
-        {SECTIONS.map(({ name, title, choices }) => (
+        {sections.map(({ name, title, choices }) => (
           <View key={name}>
             <AppText variant="labelStrong">{title}</AppText>
             <ChipGroup

@@ -1,9 +1,9 @@
 import type { ChoiceOption } from '../../src/components/common';
 import { getNightDate, getSeasonYear, NIGHT_NUMBERS } from '../../src/domain/season';
 
-/** Moments of the season that is coming by the system clock, for a start on 24 December. */
-export function getClockPresets(): ChoiceOption<string>[] {
-  const year = getSeasonYear(new Date());
+/** Moments of the running or coming season at `now`, for a start on 24 December. */
+export function getClockPresets(now: Date): ChoiceOption<string>[] {
+  const year = getSeasonYear(now);
   return [
     { label: 'System clock', value: '' },
     { label: '22 Dec', value: `${year - 1}-12-22T12:00` },

@@ -9,11 +9,11 @@ import { CARDS, getCard } from '../content/cards';
 import { getAdjacentCardId } from '../domain/cardDeck';
 import { useRouteParams } from '../hooks/useRouteParams';
 import { useWritingDate } from '../hooks/useWritingDate';
-import type { CardParams } from '../navigation/routes/cards';
+import type { RootStackParamList } from '../navigation/types';
 import { sizes } from '../theme';
 
 export function CardScreen(): ReactElement {
-  const navigation = useNavigation<NativeStackNavigationProp<CardParams>>();
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const { cardId } = useRouteParams<'Card'>();
   const { date, setIsWriting } = useWritingDate();
 

@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY } from './support/runExpo';
 import type { Shot } from './support/shot';
 
 const SHOT_DIRECTORY = path.join(__dirname, 'screenshots');
-const SHOTS_PER_SHEET = 4;
+const SHOTS_PER_SHEET = 5;
 const SETTLE_DELAY_MS = 500;
 
 const { values: flags } = parseArgs({

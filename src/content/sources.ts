@@ -163,3 +163,6 @@ export const ARCHETYPE_STATEMENT =
   `Die zwölf Archetypen folgen ${pearson.author}, „${pearson.title}“ (${pearson.year}; ` +
   'deutsch: „Die 12 seelischen Archetypen“). ' +
   'Die Zuordnung zu den Nächten und die Sätze zum Sprechen stammen von uns.';
+
+/** The short form of `ARCHETYPE_STATEMENT`, for the page of each night. */
+export const ARCHETYPE_CREDIT = `Nach ${pearson.author}. Die Zuordnung zu den Nächten stammt von uns.`;

@@ -1,13 +1,14 @@
 /** 0 is new moon, 2 first quarter, 4 full moon and 6 last quarter. */
 export type MoonPhase = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7;
 
-const REFERENCE_NEW_MOON_MS = Date.UTC(2000, 0, 6, 18, 14);
+/** A known new moon. */
+const LUNATION_EPOCH_MS = Date.UTC(2000, 0, 6, 18, 14);
 const SYNODIC_MONTH_MS = 29.530588 * 24 * 60 * 60 * 1000;
 const PHASE_COUNT = 8;
 
 /** The nearest of eight phases, by the mean length of a lunar month. */
 export function getMoonPhase(instant: Date): MoonPhase {
-  const lunationCount = (instant.getTime() - REFERENCE_NEW_MOON_MS) / SYNODIC_MONTH_MS;
+  const lunationCount = (instant.getTime() - LUNATION_EPOCH_MS) / SYNODIC_MONTH_MS;
   const fraction = lunationCount - Math.floor(lunationCount);
   return (Math.round(fraction * PHASE_COUNT) % PHASE_COUNT) as MoonPhase;
 }

@@ -117,6 +117,14 @@ test.each([
   expect(getCurrentYear()).toBe(expected);
 });
 
+test('deleting a cycle sets hasRemovedCycle', async () => {
+  const { cycles, stores } = await setUpCycles(NIGHT_THREE, [SEALED]);
+
+  await cycles.removeCycle(2027);
+
+  expect([cycles.hasRemovedCycle, stores.cycles.getState().hasRemovedCycle]).toEqual([false, true]);
+});
+
 test('an autosave that runs after the deletion does not bring the cycle back', async () => {
   const { cycles, stores, readCycles } = await setUpCycles(NIGHT_THREE, [SEALED]);
   const actions = stores.getCycleActions(2027);

@@ -10,6 +10,8 @@ export interface CycleStoreState {
   /** Newest first. Until `isArchiveLoaded`, the older ones are missing. */
   cycles: readonly Cycle[];
   isArchiveLoaded: boolean;
+  /** Whether the user has deleted a cycle since the app started. It is not stored. */
+  hasRemovedCycle: boolean;
   /** Takes the newest cycle, which start-up reads together with the settings. */
   hydrate(newestCycle: Cycle | null): void;
   loadArchive(): Promise<void>;
@@ -59,6 +61,7 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
     return {
       cycles: [],
       isArchiveLoaded: false,
+      hasRemovedCycle: false,
       hydrate(newestCycle) {
         commit(newestCycle ? [newestCycle] : []);
         set({ isArchiveLoaded: listStoredYears().length <= 1 });
@@ -79,6 +82,8 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
       async removeCycle(year) {
         await get().loadArchive();
         repository.remove(CYCLE_FAMILY.getPartition(String(year)));
+        // Set first, because the commit can mount onboarding, which reads it.
+        set({ hasRemovedCycle: true });
         commit(get().cycles.filter((cycle) => cycle.year !== year));
       },
     };

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../../hooks/useSettings';
 import { useUnreadableValues } from '../../hooks/useUnreadableValues';
 import { ListGroup, ListRow } from '../common';
-import { AppLockRow } from '../lock/AppLockRow';
 import { formatLastBackup } from './backupTexts';
 
 export function DataSettingsGroup(): ReactElement {
@@ -11,10 +10,7 @@ export function DataSettingsGroup(): ReactElement {
   const lastBackupAt = useSetting('lastBackupAt');
   const hasUnreadableValues = useUnreadableValues().length > 0;
   return (
-    <ListGroup
-      title="Deine Daten"
-      footnote="Die App-Sperre greift beim Start und nach einer Minute im Hintergrund."
-    >
+    <ListGroup title="Deine Daten">
       <ListRow
         icon="archive-outline"
         label="Sicherung erstellen"
@@ -27,7 +23,6 @@ export function DataSettingsGroup(): ReactElement {
         detail="Ergänzt, was hier fehlt"
         onPress={() => navigation.navigate('Restore')}
       />
-      <AppLockRow />
       {hasUnreadableValues && (
         <ListRow
           icon="medkit-outline"

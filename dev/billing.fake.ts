@@ -5,12 +5,17 @@ import { BillingError } from '../src/services/billingError';
 export const BILLING_OUTCOMES = ['succeed', 'cancel', 'pending', 'timeout', 'fail'] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
+export const PRICE_OUTCOMES = ['succeed', 'timeout', 'fail'] as const;
+export type PriceOutcome = (typeof PRICE_OUTCOMES)[number];
+
 export interface FakeBilling extends Billing {
   /**
    * How `buy` ends. With `timeout`, `restore` hangs too; with `fail`, `restore` rejects too; with
    * `cancel`, a `restore` that finds nothing is cancelled at the sign-in prompt.
    */
   outcome: BillingOutcome;
+  /** How `getProduct` ends. With `timeout`, it hangs. */
+  priceOutcome: PriceOutcome;
   /** With `false`, every request rejects as unavailable, `getProduct` included. */
   isStoreReachable: boolean;
   /** What the store account owns. */
@@ -35,11 +40,14 @@ export function createFakeBilling(): FakeBilling {
 
   const billing: FakeBilling = {
     outcome: 'succeed',
+    priceOutcome: 'succeed',
     isStoreReachable: true,
     ownedTransactionIds: [],
 
     async getProduct() {
       assertStoreReachable();
+      if (billing.priceOutcome === 'timeout') return new Promise(() => undefined);
+      if (billing.priceOutcome === 'fail') throw new BillingError('unavailable');
       return { id: UNLOCK_PRODUCT_ID, localizedPrice: '9,99 €' };
     },
 

@@ -56,6 +56,7 @@ export function createDevEnvironment(platform: DevPlatform): DevEnvironment {
   async function applyOptions(changes: DevOptions): Promise<void> {
     options = { ...options, ...changes };
     billing.outcome = options.billingOutcome ?? 'succeed';
+    billing.priceOutcome = options.priceOutcome ?? 'succeed';
     if (changes.now === '') clock.reset();
     else if (changes.now) clock.setNow(changes.now);
 

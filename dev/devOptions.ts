@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BILLING_OUTCOMES } from './billing.fake';
+import { BILLING_OUTCOMES, PRICE_OUTCOMES } from './billing.fake';
 import { SCENARIO_NAMES } from './scenarios/scenarios';
 
 export const PERMISSION_RESULTS = ['granted', 'denied'] as const;
@@ -12,6 +12,7 @@ export const devOptionsSchema = v.partial(
     now: v.string(),
     unlocked: v.picklist(['0', '1']),
     billingOutcome: v.picklist(BILLING_OUTCOMES),
+    priceOutcome: v.picklist(PRICE_OUTCOMES),
     photoPermission: v.picklist(PERMISSION_RESULTS),
     notificationPermission: v.picklist(PERMISSION_RESULTS),
     storageFailure: v.picklist(['0', '1']),

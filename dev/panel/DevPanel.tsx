@@ -9,7 +9,7 @@ import {
   Touchable,
 } from '../../src/components/common';
 import { lightColors, spacing } from '../../src/theme';
-import { BILLING_OUTCOMES } from '../billing.fake';
+import { BILLING_OUTCOMES, PRICE_OUTCOMES } from '../billing.fake';
 import { type DevOptions, PERMISSION_RESULTS } from '../devOptions';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
 import { getClockPresets } from './clockPresets';
@@ -39,6 +39,7 @@ const OPTION_SECTIONS: Section[] = [
   { name: 'scenario', title: 'Scenario (replaces all data)', choices: toChoices(SCENARIO_NAMES) },
   { name: 'unlocked', title: 'Unlocked', choices: SWITCH_CHOICES },
   { name: 'billingOutcome', title: 'Billing outcome', choices: toChoices(BILLING_OUTCOMES) },
+  { name: 'priceOutcome', title: 'Price outcome', choices: toChoices(PRICE_OUTCOMES) },
   { name: 'photoPermission', title: 'Photo permission', choices: toChoices(PERMISSION_RESULTS) },
   {
     name: 'notificationPermission',

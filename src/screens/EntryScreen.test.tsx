@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices, type FakeServices } from '../../dev/services.fake';
@@ -13,6 +11,8 @@ import {
   setAppState,
   typeText,
 } from '../../test/renderApp';
+import { AUTO_FOCUS_DELAY_MS } from '../components/common/TextField';
+import { AUTO_FOCUS_DELAY_MS } from '../components/common/TextField';
 import { createSequence } from '../domain/arrays';
 import { formatKey } from '../storage/keys';
 
@@ -79,7 +79,10 @@ describe('writing', () => {
   test('a new entry focuses its field', async () => {
     await openNewEntry();
 
-    expect(screen.getByLabelText(FIELD)).toHaveProp('autoFocus', true);
+    await advanceTime(AUTO_FOCUS_DELAY_MS);
+    expect(jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)).toMatchObject({
+      props: { 'aria-label': FIELD },
+    });
   });
 
   test('shows that the text was saved', async () => {

@@ -9,9 +9,9 @@ interface AppTextProps extends TextProps {
   centered?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Large type scales less, so that a long German word still fits one line. */
-const MAX_LARGE_FONT_SCALE = 1.3;
+const MAX_LARGE_FONT_SCALE = 1.2;
 const LARGE_FONT_SIZE = 24;
 
 export function AppText({

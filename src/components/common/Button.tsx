@@ -19,6 +19,9 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Keeps a label on one line at 320 points, so that a pinned footer leaves room for the content. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 const VARIANT_COLORS: Record<
   ButtonVariant,
   { content: ColorToken; fill?: ColorToken; edge?: ColorToken }
@@ -59,6 +62,7 @@ export function Button({
         variant={fill && !edge ? 'bodyStrong' : 'body'}
         color={content}
         centered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -13,6 +13,8 @@ interface ConfirmDialogProps {
   destructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called by Android's back button and the screen reader's escape gesture. Defaults to `onCancel`. */
+  onDismiss?: () => void;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 }
@@ -25,10 +27,11 @@ export function ConfirmDialog({
   destructive = false,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Dialog title={title} onDismiss={onCancel}>
+    <Dialog title={title} onDismiss={onDismiss}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <View style={styles.buttons}>

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
 import { type ColorScheme, getColors, sizes, spacing } from '../../theme';
-import { ScrollContent } from './ScrollContent';
+import { ScrollContent, type ScrollContentRef } from './ScrollContent';
 
 export interface HeroContentProps {
   /** A scene from `content/images`. */
@@ -16,6 +16,7 @@ export interface HeroContentProps {
   /** Shown on the image's sky, below the header. */
   hero: ReactNode;
   footerHeight?: number;
+  scrollRef?: Ref<ScrollContentRef>;
   children: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function HeroContent({
   imageScheme = 'dark',
   hero,
   footerHeight,
+  scrollRef,
   children,
 }: HeroContentProps): ReactElement {
   const { colors, scheme } = useTheme();
@@ -44,6 +46,7 @@ export function HeroContent({
   return (
     <View style={styles.fill}>
       <ScrollContent
+        ref={scrollRef}
         footerHeight={footerHeight}
         bounces={false}
         scrollEventThrottle={16}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,11 +12,20 @@ interface NoticeProps {
   text: string;
   tone?: 'primary' | 'accent' | 'error';
   action?: { label: string; onPress: () => void };
+  /** Limits text scaling where the notice cannot scroll, as in a footer. */
+  maxFontSizeMultiplier?: number;
 }
 
-/** A tinted hint inside a screen or card. */
-export function Notice({ icon, text, tone = 'primary', action }: NoticeProps): ReactElement {
+/** A tinted hint inside a screen or card. An error is announced to screen readers. */
+export function Notice({
+  icon,
+  text,
+  tone = 'primary',
+  action,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? text : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -23,10 +33,16 @@ export function Notice({ icon, text, tone = 'primary', action }: NoticeProps): R
     >
       <Icon name={icon} color={tone} />
       <View style={styles.texts}>
-        <AppText variant="label">{text}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {text}
+        </AppText>
         {action && (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <AppText variant="labelStrong" color={tone}>
+            <AppText
+              variant="labelStrong"
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+              color={tone}
+            >
               {action.label}
             </AppText>
           </Touchable>

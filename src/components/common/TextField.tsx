@@ -1,11 +1,19 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { MAX_INPUT_SIZE } from '../../constants/limits';
 import { useTheme } from '../../contexts/ThemeContext';
-import { isBlank } from '../../domain/text';
+import { countCharacters, isBlank } from '../../domain/text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, textVariants } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { CharacterCounter } from './CharacterCounter';
 import { Icon } from './Icon';
 
@@ -20,8 +28,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
   minLines?: number;
   hideLabel?: boolean;
   error?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 }
+
+/** Android shows no keyboard for a field that takes focus before its dialog's window has it. */
+export const AUTO_FOCUS_DELAY_MS = 150;
 
 export function TextField({
   label,
@@ -33,16 +44,29 @@ export function TextField({
   error,
   multiline = true,
   editable = true,
+  autoFocus = false,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  useAnnouncement(error);
+
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   const idleColor = editable ? colors.outline : colors.border;
   const validColor = isFocused ? colors.primary : idleColor;
   const borderColor = error === undefined ? validColor : colors.error;
   const isEmphasized = isFocused || error !== undefined;
+  const hasCheck = !isEmphasized && !isBlank(value) && countCharacters(value) <= maxCharacters;
 
   const handleChangeText = (text: string): void => {
     if (text.length > MAX_INPUT_SIZE && text.length > value.length) {
@@ -61,13 +85,12 @@ export function TextField({
         <View style={styles.labelRow} aria-hidden>
           <AppText style={styles.label}>{label}</AppText>
           <View style={styles.check}>
-            {!isFocused && !isBlank(value) && error === undefined && (
-              <Icon name="checkmark-circle" size={sizes.iconSmall} color="primary" />
-            )}
+            {hasCheck && <Icon name="checkmark-circle" size={sizes.iconSmall} color="primary" />}
           </View>
         </View>
       )}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         value={value}
         onChangeText={handleChangeText}
@@ -77,7 +100,7 @@ export function TextField({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

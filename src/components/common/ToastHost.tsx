@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { shadows, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -11,18 +12,18 @@ interface ToastCardProps {
   icon: IconName;
   color: 'primary' | 'error';
   text?: string;
+  /** The library keeps the last toast mounted, and only moves it out of sight. */
+  isVisible: boolean;
 }
 
 const VISIBILITY_MS = 5000;
 
-function ToastCard({ icon, color, text }: ToastCardProps): ReactElement | null {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+function ToastCard({ icon, color, text, isVisible }: ToastCardProps): ReactElement | null {
+  useAnnouncement(isVisible ? text : null);
 
   if (!text) return null;
   return (
-    <Card style={styles.toast}>
+    <Card aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} color={color} />
       <AppText variant="label" style={styles.text}>
         {text}
@@ -32,9 +33,15 @@ function ToastCard({ icon, color, text }: ToastCardProps): ReactElement | null {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCard icon="checkmark-circle" color="primary" text={text1} />,
-  info: ({ text1 }) => <ToastCard icon="information-circle" color="primary" text={text1} />,
-  error: ({ text1 }) => <ToastCard icon="alert-circle" color="error" text={text1} />,
+  success: ({ text1, isVisible }) => (
+    <ToastCard icon="checkmark-circle" color="primary" text={text1} isVisible={isVisible} />
+  ),
+  info: ({ text1, isVisible }) => (
+    <ToastCard icon="information-circle" color="primary" text={text1} isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastCard icon="alert-circle" color="error" text={text1} isVisible={isVisible} />
+  ),
 };
 
 /** Renders what `Toast.show({ type, text1 })` asks for. */

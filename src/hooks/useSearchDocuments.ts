@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useStores } from '../contexts/AppContext';
 import { collectSearchDocuments, type SearchDocument } from '../domain/search/documents';
 import type { MonthlyState } from '../stores/monthlyStore';
@@ -15,8 +15,9 @@ function isFullyLoaded<Item>({ monthKeys, recordsByMonth }: MonthlyState<Item>):
 /** Loads all that the user has written. The newest months are searchable while older ones load. */
 export function useSearchDocuments(): { documents: SearchDocument[]; isLoading: boolean } {
   const stores = useStores();
-  const journal = useStoreWhileFocused(stores.journal);
-  const cardNotes = useStoreWhileFocused(stores.cardNotes);
+  // Deferred, so that a keystroke goes ahead of normalizing the months that have just loaded.
+  const journal = useDeferredValue(useStoreWhileFocused(stores.journal));
+  const cardNotes = useDeferredValue(useStoreWhileFocused(stores.cardNotes));
   const { cycles, isArchiveLoaded } = useStoreWhileFocused(stores.cycles);
 
   useEffect(() => {

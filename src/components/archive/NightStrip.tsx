@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { NIGHT_NUMBERS } from '../../domain/season';
 import { sizes, spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
+import { DeferredChildren } from '../common';
 import { NightTile } from '../night/NightTile';
 
 const TILE_WIDTH = 104;
@@ -18,15 +19,17 @@ export function NightStrip({ cycle }: { cycle: Cycle }): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {NIGHT_NUMBERS.map((night) => (
-        <NightTile
-          key={night}
-          cycle={cycle}
-          night={night}
-          width={TILE_WIDTH}
-          onPress={() => navigation.navigate('Night', { night, year: cycle.year })}
-        />
-      ))}
+      <DeferredChildren initialCount={4}>
+        {NIGHT_NUMBERS.map((night) => (
+          <NightTile
+            key={night}
+            cycle={cycle}
+            night={night}
+            width={TILE_WIDTH}
+            onPress={() => navigation.navigate('Night', { night, year: cycle.year })}
+          />
+        ))}
+      </DeferredChildren>
     </ScrollView>
   );
 }

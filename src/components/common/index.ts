@@ -10,6 +10,7 @@ export * from './CheckRow';
 export * from './ChipGroup';
 export * from './choice';
 export * from './ConfirmDialog';
+export * from './DeferredChildren';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './HeroContent';

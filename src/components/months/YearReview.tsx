@@ -6,7 +6,7 @@ import { formatSeason } from '../../domain/format';
 import { isBlank } from '../../domain/text';
 import { useSetting } from '../../hooks/useSettings';
 import type { Cycle } from '../../types/cycle';
-import { HeroScreen, HeroTitle } from '../common';
+import { DeferredChildren, HeroScreen, HeroTitle } from '../common';
 import { TransitionCard } from '../night/TransitionCard';
 import { LockedFeatureCard } from './LockedFeatureCard';
 import { MonthNote } from './MonthNote';
@@ -42,13 +42,15 @@ export function YearReview({ cycle }: { cycle: Cycle }): ReactElement {
         />
       )}
       {(unlocked || hasTransition) && <TransitionCard cycle={cycle} />}
-      {listCycleMonths(cycle).map((cycleMonth) =>
-        unlocked ? (
-          <MonthReview key={cycleMonth.month} cycle={cycle} cycleMonth={cycleMonth} />
-        ) : (
-          <MonthNote key={cycleMonth.month} cycle={cycle} month={cycleMonth.month} />
-        ),
-      )}
+      <DeferredChildren initialCount={1}>
+        {listCycleMonths(cycle).map((cycleMonth) =>
+          unlocked ? (
+            <MonthReview key={cycleMonth.month} cycle={cycle} cycleMonth={cycleMonth} />
+          ) : (
+            <MonthNote key={cycleMonth.month} cycle={cycle} month={cycleMonth.month} />
+          ),
+        )}
+      </DeferredChildren>
     </HeroScreen>
   );
 }

@@ -6,7 +6,7 @@ import { formatNight } from '../../domain/format';
 import { getNightFacts } from '../../domain/nightFacts';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
-import { Button, ButtonRow, HeroContent } from '../common';
+import { Button, ButtonRow, DeferredChildren, HeroContent } from '../common';
 import { MainNightCard } from '../cycle/MainNightCard';
 import { NightJournalCard } from '../journal/NightJournalCard';
 import { ChapterReading } from './ChapterReading';
@@ -35,32 +35,34 @@ export function NightPage({ cycle, night, onSelectNight }: NightPageProps): Reac
       image={getNightImages(night).scene}
       hero={<NightHeroTitle cycle={cycle} night={night} />}
     >
-      <NightIntroCard {...section} />
-      <MainNightCard date={date} detail="Eine der vier Hauptnächte" />
-      {access.canReadStory && <ChapterReading night={night} month={month} />}
-      {access.needsPurchase ? (
-        <LockedChapterCard night={night} />
-      ) : (
-        <>
-          <RitualCard {...section} />
-          <TaskCard {...section} />
-        </>
-      )}
-      <QuestionsCard {...section} />
-      {access.canReadStory && <TransitionCard cycle={cycle} disabled={!access.isOpen} />}
-      {access.isOpen && <NightJournalCard cycle={cycle} night={night} />}
-      {access.isOpen && <NightSheetRow {...section} />}
-      <ButtonRow>
-        {neighbours.map((other) => (
-          <Button
-            key={other}
-            variant="plain"
-            icon={other < night ? 'arrow-back' : 'arrow-forward'}
-            label={formatNight(other)}
-            onPress={() => onSelectNight(other)}
-          />
-        ))}
-      </ButtonRow>
+      <DeferredChildren initialCount={3}>
+        <NightIntroCard {...section} />
+        <MainNightCard date={date} detail="Eine der vier Hauptnächte" />
+        {access.canReadStory && <ChapterReading night={night} month={month} />}
+        {access.needsPurchase ? (
+          <LockedChapterCard night={night} />
+        ) : (
+          <>
+            <RitualCard {...section} />
+            <TaskCard {...section} />
+          </>
+        )}
+        <QuestionsCard {...section} />
+        {access.canReadStory && <TransitionCard cycle={cycle} disabled={!access.isOpen} />}
+        {access.isOpen && <NightJournalCard cycle={cycle} night={night} />}
+        {access.isOpen && <NightSheetRow {...section} />}
+        <ButtonRow>
+          {neighbours.map((other) => (
+            <Button
+              key={other}
+              variant="plain"
+              icon={other < night ? 'arrow-back' : 'arrow-forward'}
+              label={formatNight(other)}
+              onPress={() => onSelectNight(other)}
+            />
+          ))}
+        </ButtonRow>
+      </DeferredChildren>
     </HeroContent>
   );
 }

@@ -3,7 +3,7 @@ import { selectNightEntries } from '../../domain/entrySelection';
 import { NIGHT_NUMBERS } from '../../domain/season';
 import { useSeasonEntries } from '../../hooks/useCycleEntries';
 import type { Cycle } from '../../types/cycle';
-import { LoadingState } from '../common';
+import { DeferredChildren, LoadingState } from '../common';
 import { CycleSummaryCard } from './CycleSummaryCard';
 import { EntryList } from './EntryList';
 import { NightReview } from './NightReview';
@@ -18,7 +18,7 @@ export function CycleReview({ cycle }: { cycle: Cycle }): ReactElement {
 
   const entriesWithoutNight = entries.filter(({ night }) => night === null);
   return (
-    <>
+    <DeferredChildren initialCount={3}>
       <CycleSummaryCard cycle={cycle} entryCount={entries.length} />
       {NIGHT_NUMBERS.map((night) => (
         <NightReview
@@ -34,6 +34,6 @@ export function CycleReview({ cycle }: { cycle: Cycle }): ReactElement {
       {sheetNight !== null && (
         <NightSheet cycle={cycle} night={sheetNight} onDismiss={() => setSheetNight(null)} />
       )}
-    </>
+    </DeferredChildren>
   );
 }

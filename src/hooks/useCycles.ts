@@ -4,12 +4,24 @@ import { useStores } from '../contexts/AppContext';
 import type { CycleActions } from '../stores/cycleActions';
 import { selectCurrentCycle } from '../stores/cycleStore';
 import type { Cycle } from '../types/cycle';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
+
+function requireCycle(cycle: Cycle | null): Cycle {
+  if (!cycle) throw new Error('A screen behind onboarding rendered without a current cycle');
+  return cycle;
+}
 
 /** For the screens behind onboarding, which exist only while a cycle is current. */
 export function useCurrentCycle(): Cycle {
-  const cycle = useStore(useStores().cycles, selectCurrentCycle);
-  if (!cycle) throw new Error('useCurrentCycle was called without a current cycle');
-  return cycle;
+  return requireCycle(useStore(useStores().cycles, selectCurrentCycle));
+}
+
+/**
+ * For the tabs, which lie beneath every editor and would otherwise render on each autosave. A
+ * screen with an `AutosaveField` uses `useCurrentCycle`, since the field must see its own save.
+ */
+export function useCurrentCycleWhileFocused(): Cycle {
+  return requireCycle(selectCurrentCycle(useStoreWhileFocused(useStores().cycles)));
 }
 
 /** All cycles, newest first. It loads the archive, and returns null until that is done. */

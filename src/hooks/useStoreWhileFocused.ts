@@ -1,15 +1,25 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
-/** Follows `store` only while the screen has focus, so a covered list adds nothing to a save. */
+/**
+ * Like `useStore`, but a change renders the screen only while it has focus, or once it regains
+ * focus. A covered screen therefore adds nothing to a save.
+ */
 export function useStoreWhileFocused<State>(store: StoreApi<State>): State {
-  const [state, setState] = useState(store.getState);
-  useFocusEffect(
-    useCallback(() => {
-      setState(store.getState());
-      return store.subscribe((nextState) => setState(nextState));
-    }, [store]),
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      const unsubscribe = store.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return () => {
+        removeFocusListener();
+        unsubscribe();
+      };
+    },
+    [navigation, store],
   );
-  return state;
+  return useSyncExternalStore(subscribe, store.getState);
 }

@@ -4,11 +4,11 @@ import { PreparationHome } from '../components/home/PreparationHome';
 import { ReflectionHome } from '../components/home/ReflectionHome';
 import { SeasonEndHome } from '../components/home/SeasonEndHome';
 import { getCycleState, getFeaturedNight } from '../domain/season';
-import { useCurrentCycle } from '../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../hooks/useCycles';
 import { useNow } from '../hooks/useNow';
 
 export function HomeScreen(): ReactElement {
-  const cycle = useCurrentCycle();
+  const cycle = useCurrentCycleWhileFocused();
   const now = useNow();
   const state = getCycleState(cycle, now);
   if (state === 'preparation') return <PreparationHome cycle={cycle} />;

@@ -7,7 +7,7 @@ import { NightTile } from '../components/night/NightTile';
 import { formatDay, formatSeason } from '../domain/format';
 import { getUncoveredMainNightDate } from '../domain/nightFacts';
 import { NIGHT_NUMBERS } from '../domain/season';
-import { useCurrentCycle } from '../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../hooks/useCycles';
 import { useSetting } from '../hooks/useSettings';
 import { sizes, spacing } from '../theme';
 
@@ -16,7 +16,7 @@ const TWO_COLUMN_FONT_SCALE = 1.1;
 
 export function NightsScreen(): ReactElement {
   const navigation = useNavigation();
-  const cycle = useCurrentCycle();
+  const cycle = useCurrentCycleWhileFocused();
   const unlocked = useSetting('unlocked');
   const { width, fontScale } = useWindowDimensions();
   const columnCount = fontScale > TWO_COLUMN_FONT_SCALE ? 2 : 3;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shouldOfferBackup } from '../../domain/backupOffer';
-import { useCurrentCycle } from '../../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme';
@@ -11,7 +11,7 @@ import { AppText, Button, Card, CardCaption } from '../common';
 /** Suggests one backup after the twelfth night. */
 export function BackupOfferCard(): ReactElement | null {
   const navigation = useNavigation();
-  const cycle = useCurrentCycle();
+  const cycle = useCurrentCycleWhileFocused();
   const now = useNow();
   const lastBackupAt = useSetting('lastBackupAt');
   const backupOfferDismissedYear = useSetting('backupOfferDismissedYear');

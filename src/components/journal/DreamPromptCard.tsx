@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getCurrentNight } from '../../domain/season';
-import { useCurrentCycle } from '../../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { AppText, Button, Card, CardCaption } from '../common';
 import { ENTRY_TYPE_ICONS } from './entryTypeIcons';
@@ -13,7 +13,7 @@ const MORNING_END_HOUR = 12;
 export function DreamPromptCard(): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
-  const isDuringNights = getCurrentNight(useCurrentCycle(), now) !== null;
+  const isDuringNights = getCurrentNight(useCurrentCycleWhileFocused(), now) !== null;
   const isMorning = now.getHours() >= MORNING_START_HOUR && now.getHours() < MORNING_END_HOUR;
   if (!isDuringNights || !isMorning) return null;
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import Toast from 'react-native-toast-message';
 import { getComingNight } from '../../domain/season';
-import { useCurrentCycle } from '../../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
@@ -10,7 +10,7 @@ import { PermissionNotice } from './PermissionNotice';
 
 /** Offers both reminders once, after sealing. Only accepting shows the system's prompt. */
 export function ReminderOfferCard(): ReactElement | null {
-  const cycle = useCurrentCycle();
+  const cycle = useCurrentCycleWhileFocused();
   const now = useNow();
   const isAnswered = useSetting('reminderOfferAnswered');
   const updateSettings = useUpdateSettings();

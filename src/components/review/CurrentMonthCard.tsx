@@ -5,7 +5,7 @@ import { getChapter } from '../../content/chapters';
 import { type CycleMonth, findCycleMonth } from '../../domain/cycleMonths';
 import { formatMonthKey, formatNight, getMonthName } from '../../domain/format';
 import { useCurrentMonthKey } from '../../hooks/useCurrentMonthKey';
-import { useAllCycles, useCurrentCycle } from '../../hooks/useCycles';
+import { useAllCycles, useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { spacing } from '../../theme';
 import { AppText, Button, Card, CardCaption } from '../common';
 import { NightSentence } from './NightSentence';
@@ -13,7 +13,7 @@ import { NightThumbnail } from './NightThumbnail';
 
 /** The current month with its night, from the newest cycle that covers it. */
 export function CurrentMonthCard(): ReactElement {
-  const cycle = useCurrentCycle();
+  const cycle = useCurrentCycleWhileFocused();
   const monthKey = useCurrentMonthKey();
   const cycleMonth = findCycleMonth(cycle, monthKey);
   if (!cycleMonth) return <ArchivedMonthCard monthKey={monthKey} />;

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatSeason } from '../../domain/format';
 import { canStartNextCycle, getSeasonYear } from '../../domain/season';
-import { useCurrentCycle } from '../../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { AppText, Button, Card, CardCaption } from '../common';
 
 /** Offers the next cycle from 1 October. */
 export function NextCycleCard(): ReactElement | null {
   const navigation = useNavigation();
-  const { year } = useCurrentCycle();
+  const { year } = useCurrentCycleWhileFocused();
   const now = useNow();
   if (!canStartNextCycle(year, now)) return null;
   return (

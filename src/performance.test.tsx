@@ -35,9 +35,7 @@ describe('with ten years of data', () => {
   });
 
   test('the journal mounts at most 30 rows', async () => {
-    await openLargeDataset();
-
-    await press('Journal');
+    await openLargeDataset('/journal');
 
     expect(screen.getAllByTestId('entry-row').length).toBeLessThanOrEqual(30);
   });

@@ -66,27 +66,20 @@ export function createMonthlyStore<Item extends DatedRecord>({
     ): void {
       if (monthKeys.length === 0) return;
       const recordsByMonth = { ...get().recordsByMonth };
-      const storedMonthKeys = new Set(get().monthKeys);
+      let storedMonthKeys = get().monthKeys;
       for (const monthKey of monthKeys) {
         const records = transform(recordsByMonth[monthKey] ?? [], monthKey).sort(compareRecords);
         recordsByMonth[monthKey] = records;
+        const wasStored = storedMonthKeys.includes(monthKey);
         if (records.length > 0) {
           repository.save(family.getPartition(monthKey), records);
-          storedMonthKeys.add(monthKey);
+          if (!wasStored) storedMonthKeys = [...storedMonthKeys, monthKey].sort(compareDescending);
         } else {
           repository.remove(family.getPartition(monthKey));
-          storedMonthKeys.delete(monthKey);
+          if (wasStored) storedMonthKeys = storedMonthKeys.filter((key) => key !== monthKey);
         }
       }
-      const haveMonthKeysChanged = monthKeys.some(
-        (monthKey) => storedMonthKeys.has(monthKey) !== get().monthKeys.includes(monthKey),
-      );
-      set({
-        recordsByMonth,
-        monthKeys: haveMonthKeysChanged
-          ? [...storedMonthKeys].sort(compareDescending)
-          : get().monthKeys,
-      });
+      set({ recordsByMonth, monthKeys: storedMonthKeys });
     }
 
     function dropRecords(droppedRecords: readonly Item[]): void {

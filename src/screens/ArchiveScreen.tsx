@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CycleCard } from '../components/archive/CycleCard';
-import { EmptyState, ListGroup, LoadingState, Screen } from '../components/common';
+import {
+  DeferredChildren,
+  EmptyState,
+  ListGroup,
+  LoadingState,
+  Screen,
+} from '../components/common';
 import { ExportAllRow } from '../components/export/ExportAllRow';
 import { NextCycleCard } from '../components/review/NextCycleCard';
 import { ILLUSTRATIONS } from '../content/images';
@@ -22,23 +28,25 @@ export function ArchiveScreen(): ReactElement {
   return (
     <Screen title="Archiv">
       <NextCycleCard />
-      {cycles.map((cycle) => (
-        <CycleCard key={cycle.year} cycle={cycle} />
-      ))}
-      {cycles.length === 1 && (
-        <EmptyState
-          illustration={ILLUSTRATIONS.archive}
-          title="Hier sammeln sich deine Winter"
-          text="Sobald du neue Rauhnächte beginnst, bleiben die vorigen hier aufbewahrt, mit allem, was du schreibst."
-          action={{
-            label: 'Zu den Nächten',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Nights' }),
-          }}
-        />
-      )}
-      <ListGroup>
-        <ExportAllRow />
-      </ListGroup>
+      <DeferredChildren initialCount={3}>
+        {cycles.map((cycle) => (
+          <CycleCard key={cycle.year} cycle={cycle} />
+        ))}
+        {cycles.length === 1 && (
+          <EmptyState
+            illustration={ILLUSTRATIONS.archive}
+            title="Hier sammeln sich deine Winter"
+            text="Sobald du neue Rauhnächte beginnst, bleiben die vorigen hier aufbewahrt, mit allem, was du schreibst."
+            action={{
+              label: 'Zu den Nächten',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Nights' }),
+            }}
+          />
+        )}
+        <ListGroup>
+          <ExportAllRow />
+        </ListGroup>
+      </DeferredChildren>
     </Screen>
   );
 }

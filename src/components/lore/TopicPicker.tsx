@@ -6,7 +6,7 @@ import { LIBRARY } from '../../content/library';
 import { TOPIC_IMAGES } from '../../content/topicImages';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
 import { darkColors, fixedColors, radii, sizes, spacing } from '../../theme';
-import { AppText, Icon, Touchable } from '../common';
+import { AppText, DeferredChildren, Icon, Touchable } from '../common';
 
 interface TopicPickerProps {
   /** Null shows all topics. */
@@ -30,39 +30,41 @@ export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.row}
     >
-      {LIBRARY.map(({ topic }) => {
-        const isSelected = topic === value;
-        return (
-          <Touchable
-            key={topic}
-            role="checkbox"
-            label={topic}
-            aria-checked={isSelected}
-            onPress={() => onChange(isSelected ? null : topic)}
-            style={[styles.ring, isSelected && { borderColor: colors.primary }]}
-          >
-            <View style={[styles.tile, { width }]}>
-              <Image
-                source={TOPIC_IMAGES[topic]}
-                contentPosition="bottom"
-                style={StyleSheet.absoluteFill}
-                alt=""
-              />
-              <LinearGradient
-                colors={[fixedColors.scrimClear, fixedColors.scrim]}
-                locations={[0, 0.55]}
-                style={styles.scrim}
-              />
-              <ThemeProvider scheme="dark">
-                <View style={styles.check}>{isSelected && <Icon name="checkmark-circle" />}</View>
-                <AppText variant="tileTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                  {topic}
-                </AppText>
-              </ThemeProvider>
-            </View>
-          </Touchable>
-        );
-      })}
+      <DeferredChildren initialCount={4}>
+        {LIBRARY.map(({ topic }) => {
+          const isSelected = topic === value;
+          return (
+            <Touchable
+              key={topic}
+              role="checkbox"
+              label={topic}
+              aria-checked={isSelected}
+              onPress={() => onChange(isSelected ? null : topic)}
+              style={[styles.ring, isSelected && { borderColor: colors.primary }]}
+            >
+              <View style={[styles.tile, { width }]}>
+                <Image
+                  source={TOPIC_IMAGES[topic]}
+                  contentPosition="bottom"
+                  style={StyleSheet.absoluteFill}
+                  alt=""
+                />
+                <LinearGradient
+                  colors={[fixedColors.scrimClear, fixedColors.scrim]}
+                  locations={[0, 0.55]}
+                  style={styles.scrim}
+                />
+                <ThemeProvider scheme="dark">
+                  <View style={styles.check}>{isSelected && <Icon name="checkmark-circle" />}</View>
+                  <AppText variant="tileTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    {topic}
+                  </AppText>
+                </ThemeProvider>
+              </View>
+            </Touchable>
+          );
+        })}
+      </DeferredChildren>
     </ScrollView>
   );
 }

@@ -1,4 +1,3 @@
-import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 import { ENTRY_TYPES, type EntryType, type JournalEntry } from '../types/journal';
 import { dateSchema, nightNumberSchema } from '../types/record';
@@ -15,10 +14,9 @@ import { isBlank } from './text';
 
 export const EARLIEST_ENTRY_DATE = '1900-01-01';
 
-/** `dateSchema` alone accepts a day that its month does not have. */
 export const entryDateSchema = v.pipe(
   dateSchema,
-  v.check((date) => date >= EARLIEST_ENTRY_DATE && isValid(parseDate(date))),
+  v.check((date) => date >= EARLIEST_ENTRY_DATE),
 );
 
 /** The parameters can come from a link, so an invalid one counts as absent. */

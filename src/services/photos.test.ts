@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { createDevicePhotos, type PhotoSource } from './photos';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -78,7 +79,10 @@ beforeEach(() => {
   (ImageManipulator.manipulate as jest.Mock).mockImplementation(createContext);
   maxOpenContextCount = 0;
   setPermission(true);
+  jest.replaceProperty(Platform, 'OS', 'android');
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('pick', () => {
   it.each(['library', 'camera'] as const)('opens no %s without permission', async (source) => {
@@ -93,6 +97,20 @@ describe('pick', () => {
     picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await photos.pick('library', 4)).toEqual({ status: 'cancelled' });
+  });
+
+  it('settles on iOS only after the picker has been dismissed', async () => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    const onSettled = jest.fn();
+
+    void photos.pick('library', 4).then(onSettled);
+
+    await jest.advanceTimersByTimeAsync(500);
+    expect(onSettled).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(500);
+    expect(onSettled).toHaveBeenCalledWith({ status: 'cancelled' });
   });
 
   it('takes a camera photo without asking for the library', async () => {

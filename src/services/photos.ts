@@ -7,6 +7,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { Photo } from '../types/photo';
 import { deleteIfExists, ensureDirectory } from './deviceFiles';
 import { getPhotoFileName, PHOTO_VARIANTS, type PhotoVariant } from './fileNames';
@@ -43,6 +44,7 @@ export interface Photos {
 }
 
 const MAX_LONG_EDGE = { full: 1600, thumbnail: 400, print: 800 };
+const IOS_PICKER_DISMISSAL_MS = 700;
 
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
@@ -98,6 +100,15 @@ function launchPicker(source: PhotoSource, limit: number): Promise<ImagePickerRe
   });
 }
 
+/**
+ * On iOS, expo-image-picker settles before its dismissal ends. Closing the presenting modal
+ * earlier would leave an empty modal that takes all touches.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+}
+
 export function createDevicePhotos(): Photos {
   return {
     async pick(source, limit) {
@@ -106,7 +117,7 @@ export function createDevicePhotos(): Photos {
         : requestMediaLibraryPermissionsAsync());
       if (!permission.granted) return { status: 'denied' };
 
-      const result = await launchPicker(source, limit);
+      const result = await launchPicker(source, limit).finally(waitForPickerDismissal);
       if (result.canceled) return { status: 'cancelled' };
 
       // Android may ignore selectionLimit.

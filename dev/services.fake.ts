@@ -1,4 +1,5 @@
 import type { Random } from '../src/services/random';
+import { createFakeAppearance, type FakeAppearance } from './appearance.fake';
 import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeClock, type FakeClock } from './clock.fake';
 import { createFakeHaptics, type FakeHaptics } from './haptics.fake';
@@ -9,6 +10,7 @@ import { createFakeStorage, type FakeStorage } from './storage.fake';
 import { createFakeWidget, type FakeWidget } from './widget.fake';
 
 export interface FakeServices extends FakeMediaServices {
+  appearance: FakeAppearance;
   billing: FakeBilling;
   clock: FakeClock;
   haptics: FakeHaptics;
@@ -21,6 +23,7 @@ export interface FakeServices extends FakeMediaServices {
 export function createFakeServices(): FakeServices {
   return {
     ...createFakeMediaServices(),
+    appearance: createFakeAppearance(),
     billing: createFakeBilling(),
     clock: createFakeClock(),
     haptics: createFakeHaptics(),

@@ -1,3 +1,4 @@
+import { createDeviceAppearance } from './appearance';
 import { createDeviceAuthentication } from './authentication';
 import { createDeviceBilling } from './billing';
 import { createDeviceClock } from './clock';
@@ -16,6 +17,7 @@ import { createDeviceWidget } from './widget';
 
 export function createDeviceServices(): Services {
   return {
+    appearance: createDeviceAppearance(),
     authentication: createDeviceAuthentication(),
     billing: createDeviceBilling(),
     clock: createDeviceClock(),

@@ -1,3 +1,4 @@
+import type { Appearance } from './appearance';
 import type { Authentication } from './authentication';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
@@ -15,6 +16,7 @@ import type { Widget } from './widget';
 
 /** Everything that the app needs from the device. An entry point hands it to `App`. */
 export interface Services {
+  appearance: Appearance;
   authentication: Authentication;
   billing: Billing;
   clock: Clock;

@@ -153,9 +153,9 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
         'expo-image-picker',
         {
           photosPermission:
-            'Damit du Fotos zu deinem Journal und deinem Vision Board hinzufügen kannst. Sie bleiben auf deinem Gerät.',
+            'Damit du Fotos zu deinem Journal und deinem Visionboard hinzufügen kannst. Sie bleiben auf deinem Telefon.',
           cameraPermission:
-            'Damit du ein Foto für dein Journal oder dein Vision Board aufnehmen kannst. Es bleibt auf deinem Gerät.',
+            'Damit du ein Foto für dein Journal oder dein Visionboard aufnehmen kannst. Es bleibt auf deinem Telefon.',
           microphonePermission: false,
         },
       ],

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppEffects } from './components/app/AppEffects';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ErrorView } from './components/app/ErrorView';
-import { SaveFailureNotice } from './components/app/SaveFailureNotice';
+import { SaveFailureLayout } from './components/app/SaveFailureLayout';
 import { UnreadableDataToast } from './components/backup/UnreadableDataToast';
 import { ToastHost } from './components/common';
 import { AppLockEffects } from './components/lock/AppLockEffects';
@@ -25,17 +25,18 @@ export function AppShell(): ReactElement {
           <ErrorView
             title="Deine Daten sind gerade nicht erreichbar"
             text="Der Speicher deines Telefons antwortet nicht. Es wurde nichts verändert. Hilft ein neuer Versuch nicht, starte das Telefon neu."
-            action={{ label: 'Erneut versuchen', onPress: retry }}
+            action={{ label: 'Noch einmal versuchen', onPress: retry }}
           />
         )}
         {status === 'ready' && (
           <LockGate>
-            <ErrorBoundary>
-              <RootNavigator>
-                <AppEffects />
-              </RootNavigator>
-            </ErrorBoundary>
-            <SaveFailureNotice />
+            <SaveFailureLayout>
+              <ErrorBoundary>
+                <RootNavigator>
+                  <AppEffects />
+                </RootNavigator>
+              </ErrorBoundary>
+            </SaveFailureLayout>
             <ToastHost />
             <UnreadableDataToast />
             <AppLockEffects />

@@ -132,7 +132,7 @@ describe('start-up', () => {
     jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('unavailable'));
     await renderApp({ services });
 
-    await press('Erneut versuchen');
+    await press('Noch einmal versuchen');
     await advanceTime(50);
 
     expect(screen.getByText('Keine Vorhersage')).toBeOnTheScreen();

@@ -20,9 +20,8 @@ function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ now: '2026-12-10T12:00', scenario: 'sealed', path: '/settings', ...options });
 }
 
-/** By label, because Testing Library's role query does not know Android's native switch. */
 async function setSwitch(name: string, value: boolean) {
-  fireEvent(screen.getByLabelText(name), 'valueChange', value);
+  fireEvent.press(screen.getByRole('switch', { name, checked: !value }));
   await advanceTime(50);
 }
 

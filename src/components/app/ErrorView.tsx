@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ILLUSTRATIONS } from '../../content/images';
 import { sizes } from '../../theme';
 import { EmptyState } from '../common';
@@ -12,8 +13,12 @@ interface ErrorViewProps {
 
 /** Fills the screen when the navigator cannot be shown. */
 export function ErrorView(props: ErrorViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      contentContainerStyle={styles.content}
+    >
       <EmptyState illustration={ILLUSTRATIONS.error} {...props} />
     </ScrollView>
   );

@@ -40,5 +40,5 @@ export function CheckRow({ label, isChecked, onChange, disabled }: CheckRowProps
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flexShrink: 1, paddingVertical: spacing.xs },
+  label: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.xs },
 });

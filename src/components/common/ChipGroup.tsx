@@ -4,7 +4,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './choice';
-import { Touchable } from './Touchable';
+import { SingleChoice } from './SingleChoice';
 
 interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
   /** One scrolling line that brings its own screen margin, instead of wrapping lines. */
@@ -12,43 +12,31 @@ interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
 }
 
 export function ChipGroup<Value>({
-  label,
-  options,
-  value,
-  onChange,
   scrollable = false,
+  ...choiceProps
 }: ChipGroupProps<Value>): ReactElement {
   const { colors } = useTheme();
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scrollable && styles.wrap]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View
-              style={[
-                styles.chip,
-                {
-                  backgroundColor: isSelected ? colors.primary : colors.surface,
-                  borderColor: isSelected ? colors.primary : colors.border,
-                },
-              ]}
-            >
-              <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <SingleChoice
+      {...choiceProps}
+      style={[styles.group, !scrollable && styles.wrap]}
+      getOptionStyle={() => styles.target}
+      renderOption={({ label }, isSelected) => (
+        <View
+          style={[
+            styles.chip,
+            {
+              backgroundColor: isSelected ? colors.primary : colors.surface,
+              borderColor: isSelected ? colors.primary : colors.border,
+            },
+          ]}
+        >
+          <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
   );
   if (!scrollable) return chips;
   return (

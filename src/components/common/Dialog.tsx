@@ -27,8 +27,9 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           contentContainerStyle={styles.centering}
         >
-          <Card aria-modal onAccessibilityEscape={onDismiss} style={styles.dialog}>
-            <AppText variant="heading" role="heading">
+          {/* A collapsed view would not receive the escape gesture of its children. */}
+          <Card collapsable={false} onAccessibilityEscape={onDismiss} style={styles.dialog}>
+            <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
               {title}
             </AppText>
             {children}

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
-import { type ColorScheme, getColors, sizes, spacing } from '../../theme';
+import { type ColorScheme, getColors, shadows, sizes, spacing } from '../../theme';
 import { ScrollContent, type ScrollContentRef } from './ScrollContent';
 
 export interface HeroContentProps {
@@ -25,7 +25,10 @@ const MOTIF_HEIGHT_RATIO = 0.56;
 const CARD_OVERLAP = 28;
 const HEADER_FADE_DISTANCE = 32;
 
-/** A scrolling column whose first card overlaps a scene. It leaves room for a header on top. */
+/**
+ * A scrolling column whose first card overlaps a scene. It leaves room for a header on top, and
+ * once scrolled it keeps that strip of the scene's sky behind the header.
+ */
 export function HeroContent({
   image,
   imageScheme = 'dark',
@@ -37,8 +40,9 @@ export function HeroContent({
   const { colors, scheme } = useTheme();
   const { width } = useWindowDimensions();
   const headerBottom = useSafeAreaInsets().top + sizes.headerHeight;
+  const [sceneHeight, setSceneHeight] = useState(0);
   const scrollOffset = useSharedValue(0);
-  const headerStyle = useAnimatedStyle(() => ({
+  const skyStyle = useAnimatedStyle(() => ({
     opacity: Math.min(Math.max(scrollOffset.get() / HEADER_FADE_DISTANCE, 0), 1),
   }));
   const imageBackground = getColors(imageScheme).background;
@@ -54,6 +58,7 @@ export function HeroContent({
         contentContainerStyle={styles.content}
       >
         <View
+          onLayout={(event) => setSceneHeight(event.nativeEvent.layout.height)}
           style={[
             styles.scene,
             {
@@ -75,12 +80,10 @@ export function HeroContent({
         {children}
       </ScrollContent>
       <Animated.View
-        style={[
-          styles.headerBackground,
-          { height: headerBottom, backgroundColor: imageBackground },
-          headerStyle,
-        ]}
-      />
+        style={[styles.sky, { height: headerBottom, backgroundColor: imageBackground }, skyStyle]}
+      >
+        <Image source={image} contentPosition="bottom" style={{ height: sceneHeight }} alt="" />
+      </Animated.View>
     </View>
   );
 }
@@ -94,5 +97,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
   },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.xxl },
-  headerBackground: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  sky: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
 });

@@ -9,7 +9,7 @@ interface HeroHeaderProps extends ScreenHeaderProps {
   imageScheme?: ColorScheme;
 }
 
-/** A transparent header above `HeroContent`. Render it first, so that screen readers start here. */
+/** A transparent header above `HeroContent`. Render it first, for the reading order. */
 export function HeroHeader({
   imageScheme = 'dark',
   ...headerProps
@@ -25,5 +25,6 @@ export function HeroHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  // Starts above the scroller: of two views at one origin, TalkBack reads the taller one first.
+  header: { position: 'absolute', top: -1, paddingTop: 1, left: 0, right: 0, zIndex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -21,6 +21,9 @@ interface ListRowProps {
   disabled?: boolean;
 }
 
+/** The window width, divided by the font scale, below which a long word needs the icon's room. */
+const MIN_WIDTH_WITH_ICON = 280;
+
 export function ListRow({
   icon,
   label,
@@ -31,11 +34,15 @@ export function ListRow({
   destructive = false,
   disabled,
 }: ListRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const content = (
     <>
-      <IconTile name={icon} tone={destructive ? 'error' : 'primary'} />
+      {hasIcon && <IconTile name={icon} tone={destructive ? 'error' : 'primary'} />}
       <View style={styles.texts}>
-        <AppText color={destructive ? 'error' : 'text'}>{label}</AppText>
+        <AppText color={destructive ? 'error' : 'text'} maxFontSizeMultiplier={1.6}>
+          {label}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="label" color="textSecondary">
             {detail}
@@ -49,7 +56,7 @@ export function ListRow({
   return (
     <Touchable
       label={label}
-      accessibilityHint={locked ? 'Gehört zur Freischaltung' : detail}
+      aria-valuetext={[detail, locked && 'Gehört zur Freischaltung'].filter(Boolean).join(', ')}
       onPress={onPress}
       disabled={disabled}
       style={styles.row}

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../theme';
 
 export function LoadingState(): ReactElement {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label="Wird geladen" color={colors.primary} style={styles.indicator} />
+    // The native ActivityIndicator ignores `aria-label`.
+    <View accessible role="progressbar" aria-label="Wird geladen" style={styles.container}>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexGrow: 1, padding: spacing.xxl },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
 });

@@ -5,53 +5,40 @@ import { radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './choice';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { SingleChoice } from './SingleChoice';
 
 /** A single choice as stacked boxes, each with room for its consequence. */
-export function RadioGroup<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SingleChoiceProps<Value>): ReactElement {
+export function RadioGroup<Value>(props: SingleChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            accessibilityHint={option.description}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.option,
-              {
-                backgroundColor: isSelected ? colors.primaryTint : colors.surface,
-                borderColor: isSelected ? colors.primary : colors.border,
-              },
-            ]}
-          >
-            <Icon
-              name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-              size={sizes.iconLarge}
-              color={isSelected ? 'primary' : 'outline'}
-            />
-            <View style={styles.texts}>
-              <AppText variant="bodyStrong">{option.label}</AppText>
-              {option.description !== undefined && (
-                <AppText variant="label" color="textSecondary">
-                  {option.description}
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <SingleChoice
+      {...props}
+      style={styles.group}
+      getOptionStyle={(isSelected) => [
+        styles.option,
+        {
+          backgroundColor: isSelected ? colors.primaryTint : colors.surface,
+          borderColor: isSelected ? colors.primary : colors.border,
+        },
+      ]}
+      renderOption={({ label, description }, isSelected) => (
+        <>
+          <Icon
+            name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+            size={sizes.iconLarge}
+            color={isSelected ? 'primary' : 'outline'}
+          />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{label}</AppText>
+            {description !== undefined && (
+              <AppText variant="label" color="textSecondary">
+                {description}
+              </AppText>
+            )}
+          </View>
+        </>
+      )}
+    />
   );
 }
 

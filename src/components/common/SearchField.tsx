@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes, spacing, textVariants } from '../../theme';
+import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -32,7 +33,7 @@ export function SearchField({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
         {...inputProps}
       />

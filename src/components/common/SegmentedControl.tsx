@@ -1,46 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './choice';
-import { Touchable } from './Touchable';
+import { SingleChoice } from './SingleChoice';
 
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SingleChoiceProps<Value>): ReactElement {
+export function SegmentedControl<Value>(props: SingleChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <SingleChoice
+      {...props}
       style={[styles.track, { backgroundColor: colors.surface }]}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primaryTint }]}
-          >
-            <AppText
-              variant={isSelected ? 'labelStrong' : 'label'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              centered
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+      getOptionStyle={(isSelected) => [
+        styles.segment,
+        isSelected && { backgroundColor: colors.primaryTint },
+      ]}
+      renderOption={({ label }, isSelected) => (
+        <AppText
+          variant={isSelected ? 'labelStrong' : 'label'}
+          color={isSelected ? 'text' : 'textSecondary'}
+          centered
+          maxFontSizeMultiplier={1.5}
+        >
+          {label}
+        </AppText>
+      )}
+    />
   );
 }
 

@@ -34,7 +34,12 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
   const insets = useSafeAreaInsets();
   return (
     <LockableModal onDismiss={onDismiss}>
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onDismiss}>
+      {/* A collapsed view would not receive the escape gesture of its children. */}
+      <GestureHandlerRootView
+        collapsable={false}
+        style={styles.root}
+        onAccessibilityEscape={onDismiss}
+      >
         <BottomSheet
           // The default makes the sheet one element, which hides its content from VoiceOver.
           accessible={false}

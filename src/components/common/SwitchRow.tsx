@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { lightColors, spacing } from '../../theme';
+import { lightColors } from '../../theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -13,22 +14,33 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because a native switch is less than 44 points high. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      accessory={
-        <Switch
-          // Switch ignores `aria-label` in React Native 0.86.
-          accessibilityLabel={rowProps.label}
-          value={value}
-          onValueChange={onChange}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-          thumbColor={lightColors.surface}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      label={rowProps.label}
+      accessibilityHint={rowProps.detail}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        accessory={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              trackColor={{ false: colors.outline, true: colors.primary }}
+              thumbColor={lightColors.surface}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -118,7 +118,7 @@ describe('the switch in Settings', () => {
   async function switchOn(result) {
     const services = await renderApp({ ...OPTIONS, settings: {}, path: '/settings' });
     services.authentication.result = result;
-    fireEvent(screen.getByLabelText('App-Sperre'), 'valueChange', true);
+    fireEvent.press(screen.getByRole('switch', { name: 'App-Sperre' }));
     await advanceTime(50);
     return (await readStores(services)).settings;
   }

@@ -41,7 +41,7 @@ testFlow('one season leads through the next October into a second season', async
   // October: the next cycle starts and the first one moves to the archive.
   await openApp(page, '/', { now: '2027-10-01T09:00' });
   await pressButton(page, 'Neue Rauhnächte vorbereiten');
-  await pressButton(page, 'Beginnen');
+  await pressButton(page, 'Weiter');
   await pressButton(page, 'Archivieren und beginnen');
   await waitForText(page, 'Bis zur ersten Nacht');
   await openArchivedCycle(page, '2026/27');

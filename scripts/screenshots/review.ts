@@ -14,7 +14,7 @@ async function openNightSheet(page: Page): Promise<void> {
 
 async function archiveDrafts(page: Page): Promise<void> {
   await openApp(page, '/next-cycle', { now: october.now });
-  await pressButton(page, 'Beginnen');
+  await pressButton(page, 'Weiter');
   await pressButton(page, 'Archivieren und beginnen');
   await page.waitForURL((url) => url.pathname === '/');
   await openApp(page, '/archive/2027');
@@ -71,6 +71,6 @@ export const SHOTS: Shot[] = [
     name: 'review-next-confirm',
     route: '/next-cycle',
     options: october,
-    prepare: (page) => pressButton(page, 'Beginnen'),
+    prepare: (page) => pressButton(page, 'Weiter'),
   },
 ];

@@ -5,7 +5,8 @@ import {
 } from '../../dev/scenarios/sampleCycles';
 import { saveChecklistItem } from './cycleEdits';
 import { createCycle, reconcileArchiveState } from './cycleLifecycle';
-import { eraseSealedDrafts, readThirteenthWish } from './wishes';
+import { eraseSealedDrafts } from './sealedDrafts';
+import { readThirteenthWish } from './wishes';
 
 const CHOICES = { startDay: 25, nightOneMonth: 'mar' } as const;
 const OCTOBER = new Date('2027-10-01T12:00');
@@ -22,7 +23,10 @@ test('a cycle takes its year from the clock, so a skipped year is no problem', (
 test('unsealed drafts carry over', () => {
   const previous = createDraftCycle(2027, 7);
 
-  expect(createCycle(CHOICES, OCTOBER, previous).wishes).toEqual(previous.wishes);
+  expect(createCycle(CHOICES, OCTOBER, previous).wishes).toEqual({
+    ...previous.wishes,
+    carriedFromYear: 2027,
+  });
 });
 
 test('sealed wishes do not carry over', () => {

@@ -1,23 +1,30 @@
 import { WISH_COUNT } from '../constants/limits';
 import { DEFAULT_CHECKLIST } from '../content/preparation';
-import type { Cycle, CycleChoices } from '../types/cycle';
+import type { Cycle, CycleChoices, DraftWishes } from '../types/cycle';
 import { NEVER_UPDATED } from '../types/record';
+import { isDraftErased } from './sealedDrafts';
 import { getSeasonYear } from './season';
-import { isDraftErased, openThirteenthWish } from './wishes';
+import { countWrittenDrafts, openThirteenthWish } from './wishes';
+
+function createDraftWishes(previous?: Cycle): DraftWishes {
+  const previousWishes = previous?.wishes.status === 'draft' ? previous.wishes : undefined;
+  const drafts = Array.from({ length: WISH_COUNT }, (_, index) => {
+    const draft = previousWishes?.drafts[index];
+    return draft && !isDraftErased(draft) ? draft : { text: '', updatedAt: NEVER_UPDATED };
+  });
+  if (countWrittenDrafts(drafts) === 0) return { status: 'draft', drafts };
+  const carriedFromYear = previousWishes?.carriedFromYear ?? previous?.year;
+  return { status: 'draft', carriedFromYear, drafts };
+}
 
 /** Creates the cycle of the season at `now`. Unsealed drafts of `previous` carry over. */
 export function createCycle(choices: CycleChoices, now: Date, previous?: Cycle): Cycle {
-  const previousDrafts = previous?.wishes.status === 'draft' ? previous.wishes.drafts : [];
-  const drafts = Array.from({ length: WISH_COUNT }, (_, index) => {
-    const draft = previousDrafts[index];
-    return draft && !isDraftErased(draft) ? draft : { text: '', updatedAt: NEVER_UPDATED };
-  });
   return {
     year: getSeasonYear(now),
     startDay: choices.startDay,
     nightOneMonth: choices.nightOneMonth,
     archivedAt: null,
-    wishes: { status: 'draft', drafts },
+    wishes: createDraftWishes(previous),
     nights: {},
     monthNotes: {},
     transition: null,

@@ -16,13 +16,6 @@ export type DraftError = 'empty' | 'tooLong';
 
 export type ReleaseStatus = 'available' | 'released' | 'notYet' | 'unsealed' | 'archived';
 
-/** A tombstone: its `updatedAt` marks it, so that no merge brings the sealed text back. */
-const ERASED_DRAFT: Note = { text: '', updatedAt: '9999-12-31T00:00:00.000Z' };
-
-export function isDraftErased({ updatedAt }: Note): boolean {
-  return updatedAt === ERASED_DRAFT.updatedAt;
-}
-
 export function getDraftError(text: string): DraftError | null {
   if (isBlank(text)) return 'empty';
   return countCharacters(text) > MAX_WISH_LENGTH ? 'tooLong' : null;
@@ -69,29 +62,13 @@ export function sealWishes(cycle: Cycle, now: Date, random: RandomSource): Cycle
     ...cycle,
     wishes: {
       status: 'sealed',
+      carriedFromYear: wishes.carriedFromYear,
       sealedAt: now.toISOString(),
       unreleased: remaining,
       releases: [],
       thirteenth: { encodedText: drawn, openedAt: null, note: null },
     },
   };
-}
-
-/** Drafts carry over, so `cycle` may hold in plain text what a later one of `cycles` has sealed. */
-export function eraseSealedDrafts(cycle: Cycle, cycles: readonly Cycle[]): Cycle {
-  const { wishes } = cycle;
-  if (wishes.status !== 'draft') return cycle;
-  const sealedTexts = cycles.flatMap((other) =>
-    other.year > cycle.year && other.wishes.status === 'sealed'
-      ? [...other.wishes.unreleased, other.wishes.thirteenth.encodedText]
-      : [],
-  );
-  if (sealedTexts.length === 0) return cycle;
-  const isSealed = ({ text }: Note): boolean =>
-    !isBlank(text) && sealedTexts.includes(encodeWish(text.trim()));
-  if (!wishes.drafts.some(isSealed)) return cycle;
-  const drafts = wishes.drafts.map((draft) => (isSealed(draft) ? ERASED_DRAFT : draft));
-  return { ...cycle, wishes: { ...wishes, drafts } };
 }
 
 export function findRelease({ wishes }: Cycle, night: number): Release | undefined {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices, useStores } from '../contexts/AppContext';
 import { getBackupErrorCode } from '../export/backup/backupError';
 import type { Manifest } from '../export/backup/format';
@@ -26,6 +26,10 @@ export function useBackupCreation(years: readonly number[]): BackupCreation {
   const [outcome, setOutcome] = useState<CreationOutcome | null>(null);
   const [sharedYears, setSharedYears] = useState<readonly number[] | null>(null);
 
+  // The receiving app may still read one year's file while the next one is written.
+  const isSplit = sharedYears !== null;
+  useEffect(() => (isSplit ? stores.temporaryFiles.retain() : undefined), [isSplit, stores]);
+
   function recordShared({ createdAt, year }: Manifest): void {
     if (year !== null) {
       const updatedYears = [...(sharedYears ?? []), year];
@@ -39,13 +43,14 @@ export function useBackupCreation(years: readonly number[]): BackupCreation {
     setOutcome(null);
     let failureStatus: 'writeFailed' | 'shareFailed' = 'writeFailed';
     try {
-      const { uri, manifest } = await createBackup(stores, services, { ...options, year });
-      options.onProgress?.(1);
-      failureStatus = 'shareFailed';
-      // The file stays until the next start: on Android the receiving app may read it later.
-      await services.sharing.shareFile(uri, { mimeType: 'application/zip', title: 'Sicherung' });
-      recordShared(manifest);
-      setOutcome({ status: 'shared', manifest });
+      await stores.temporaryFiles.runExport(services.fileSystem, async () => {
+        const { uri, manifest } = await createBackup(stores, services, { ...options, year });
+        options.onProgress?.(1);
+        failureStatus = 'shareFailed';
+        await services.sharing.shareFile(uri, { mimeType: 'application/zip', title: 'Sicherung' });
+        recordShared(manifest);
+        setOutcome({ status: 'shared', manifest });
+      });
     } catch (error) {
       const code = getBackupErrorCode(error);
       if (code === 'cancelled') setOutcome({ status: 'cancelled' });

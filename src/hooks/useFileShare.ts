@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useServices } from '../contexts/AppContext';
+import { useServices, useStores } from '../contexts/AppContext';
 import type { ShareOptions } from '../services/sharing';
 
 export interface FileShareRequest extends ShareOptions {
@@ -18,6 +18,7 @@ interface FileShare {
 /** Creates a file and opens the share sheet for it, unless the user has left in the meantime. */
 export function useFileShare(): FileShare {
   const { fileSystem, sharing } = useServices();
+  const { temporaryFiles } = useStores();
   const [isSharing, setIsSharing] = useState(false);
   const runningShare = useRef<AbortController | null>(null);
   useEffect(() => () => runningShare.current?.abort(), []);
@@ -28,11 +29,10 @@ export function useFileShare(): FileShare {
     const { signal } = runningShare.current;
     setIsSharing(true);
     try {
-      // On Android the receiving app reads a file after the sheet has closed, so each share
-      // removes the file of the previous one instead of its own.
-      await fileSystem.clearTemporaryFiles();
-      const uri = await createFile(signal);
-      if (!signal.aborted) await sharing.shareFile(uri, options);
+      await temporaryFiles.runExport(fileSystem, async () => {
+        const uri = await createFile(signal);
+        if (!signal.aborted) await sharing.shareFile(uri, options);
+      });
     } catch {
       if (!signal.aborted) onError();
     } finally {

@@ -16,7 +16,7 @@ interface PdfExport {
 }
 
 const ERROR_TEXT =
-  'Das PDF ließ sich nicht erstellen. Deine Einträge sind unverändert. Versuch es bitte noch einmal.';
+  'Das PDF ließ sich nicht erstellen. Deine Einträge sind unverändert. Versuch es noch einmal.';
 
 export function usePdfExport(onError: (text: string) => void): PdfExport {
   const services = useServices();

@@ -5,7 +5,7 @@ import { type BackupErrorCode, getBackupErrorCode } from '../export/backup/backu
 import type { TaskOptions } from '../export/backup/processFiles';
 import { type Backup, readBackup } from '../export/backup/readBackup';
 import { selectCurrentCycle } from '../stores/cycleStore';
-import { restoreBackup } from '../stores/restoreBackup';
+import { restoreBackup, type RestoreResult } from '../stores/restoreBackup';
 import { type CancellableTask, useCancellableTask } from './useCancellableTask';
 
 export type RestoreFailure = BackupErrorCode | 'readFailed' | 'writeFailed';
@@ -14,7 +14,8 @@ interface Restore extends Omit<CancellableTask, 'run'> {
   /** The verified file, which waits for confirmation. */
   backup: Backup | null;
   failure: RestoreFailure | null;
-  isRestored: boolean;
+  /** Null until `backup` is restored. */
+  result: RestoreResult | null;
   pickBackup(): void;
   restore(backup: Backup): void;
 }
@@ -27,7 +28,10 @@ export function useRestore(): Restore {
   const [pickedUri, setPickedUri] = useState<string | null>(null);
   const [backup, setBackup] = useState<Backup | null>(null);
   const [failure, setFailure] = useState<RestoreFailure | null>(null);
-  const [isRestored, setIsRestored] = useState(false);
+  const [result, setResult] = useState<RestoreResult | null>(null);
+
+  // The picked copy is a temporary file, which an export on another screen must not delete.
+  useEffect(() => stores.temporaryFiles.retain(), [stores]);
 
   // The picked copy can be as large as all photos together. The next start deletes it otherwise.
   useEffect(() => {
@@ -42,7 +46,7 @@ export function useRestore(): Restore {
       setPickedUri(file.uri);
       setBackup(null);
       setFailure(null);
-      setIsRestored(false);
+      setResult(null);
       setBackup(await readBackup(fileSystem, file.uri, options));
     } catch (error) {
       setBackup(null);
@@ -54,8 +58,7 @@ export function useRestore(): Restore {
     const startedInOnboarding = selectCurrentCycle(stores.cycles.getState()) === null;
     setFailure(null);
     try {
-      await restoreBackup(stores, services, verifiedBackup, options);
-      setIsRestored(true);
+      setResult(await restoreBackup(stores, services, verifiedBackup, options));
       // A restored cycle ends onboarding, which closes the screen before it can say so.
       if (startedInOnboarding) {
         Toast.show({ type: 'success', text1: 'Deine Sicherung ist eingespielt.' });
@@ -69,7 +72,7 @@ export function useRestore(): Restore {
     ...task,
     backup,
     failure,
-    isRestored,
+    result,
     pickBackup: () => void run(pickAndVerify),
     restore: (verifiedBackup) => void run((options) => mergeIntoStores(verifiedBackup, options)),
   };

@@ -18,7 +18,7 @@ interface TextExport {
 }
 
 const ERROR_TEXT =
-  'Der Text ließ sich nicht exportieren. Deine Einträge sind unverändert. Versuch es bitte noch einmal.';
+  'Der Text ließ sich nicht exportieren. Deine Einträge sind unverändert. Versuch es noch einmal.';
 
 export function useTextExport(): TextExport {
   const { clock, fileSystem } = useServices();

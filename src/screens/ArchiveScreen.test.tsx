@@ -50,7 +50,7 @@ describe('archive', () => {
     await openPath('/archive');
 
     await press('Rauhnächte 2025/26');
-    await press('Rückblick');
+    await press('Rückblick auf die Nächte');
 
     expect(screen.getByText('Alte Antwort')).toBeOnTheScreen();
   });
@@ -216,7 +216,7 @@ describe('next cycle', () => {
     await press('Neue Rauhnächte vorbereiten');
     await press('25. Dezember', 'radio');
     await press('März', 'radio');
-    await press('Beginnen');
+    await press('Weiter');
     await press('Archivieren und beginnen');
 
     expect((await readStores(services)).cycles).toMatchObject([
@@ -227,7 +227,7 @@ describe('next cycle', () => {
 
   test('leaves each cycle once in the archive', async () => {
     await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
-    await press('Beginnen');
+    await press('Weiter');
     await press('Archivieren und beginnen');
 
     // The role of a tab differs between the platforms.
@@ -242,7 +242,7 @@ describe('next cycle', () => {
     const cycles = [createFilledCycle(2027, 9, getFraction)];
     await openPath('/next-cycle', { now: OCTOBER, cycles });
 
-    await press('Beginnen');
+    await press('Weiter');
 
     expect(screen.getByText(/aber nicht mehr ändern/)).toBeOnTheScreen();
     expect(screen.getByText(/3 Wünsche kannst du danach nicht mehr loslassen/)).toBeOnTheScreen();
@@ -251,7 +251,7 @@ describe('next cycle', () => {
   test('changes nothing when the confirmation is cancelled', async () => {
     const services = await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
 
-    await press('Beginnen');
+    await press('Weiter');
     await press('Abbrechen');
 
     expect((await readStores(services)).cycles).toEqual([cycle]);
@@ -281,7 +281,7 @@ describe('deleting a cycle', () => {
   test('counts the answers, entries and photos', async () => {
     await openDeleteDialog();
 
-    for (const countLabel of ['1 Antwort', '2 Journaleinträge', '3 Fotos']) {
+    for (const countLabel of ['1 Antwort', '2 Einträge', '3 Fotos']) {
       expect(screen.getByText(countLabel)).toBeOnTheScreen();
     }
   });

@@ -36,7 +36,7 @@ export function ArchiveScreen(): ReactElement {
           <EmptyState
             illustration={ILLUSTRATIONS.archive}
             title="Hier sammeln sich deine Winter"
-            text="Sobald du neue Rauhnächte beginnst, bleiben die vorigen hier aufbewahrt, mit allem, was du schreibst."
+            text="Sobald du neue Rauhnächte beginnst, bleiben die vorigen hier aufbewahrt, mit allem, was du geschrieben hast."
             action={{
               label: 'Zu den Nächten',
               onPress: () => navigation.popTo('Tabs', { screen: 'Nights' }),

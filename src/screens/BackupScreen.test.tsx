@@ -92,7 +92,7 @@ describe('creating a backup', () => {
 
     await press('Sicherung erstellen');
 
-    expect(screen.getByText(/unvollständig: 1 gespeicherter Bereich/)).toBeOnTheScreen();
+    expect(screen.getByText(/unvollständig: 1 Teil deiner Daten/)).toBeOnTheScreen();
   });
 
   test('writes one file per year beyond the limits', async () => {

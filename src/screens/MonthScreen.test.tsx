@@ -172,8 +172,14 @@ describe('Home in Reflection', () => {
     expect(screen.getByText(`„${getChapter(5).archetype.sentence}“`)).toBeOnTheScreen();
   });
 
-  test('shows no month that no cycle covers', async () => {
+  test('shows the first month before a year that begins in March', async () => {
     await openPath('/', { now: '2027-02-15T12:00', cycles: [marchCycle] });
+
+    expect(screen.getByText('Dein Jahr beginnt im März')).toBeOnTheScreen();
+  });
+
+  test('shows no month after the last one of the cycle', async () => {
+    await openPath('/', { now: '2028-02-15T12:00' });
 
     expect(screen.queryByRole('button', { name: 'Zur Monatsseite' })).toBeNull();
   });

@@ -50,7 +50,8 @@ export function RecoveryScreen(): ReactElement {
         isIncomplete = false;
         Toast.show({
           type: 'error',
-          text1: 'Der Export hat nicht geklappt. Prüfe den freien Speicher und versuche es erneut.',
+          text1:
+            'Der Export hat nicht geklappt. Prüfe den freien Speicher und versuch es noch einmal.',
         });
       },
     });

@@ -6,16 +6,11 @@ import {
   formatIncompleteness,
   RESTORE_FAILURE_TEXTS,
 } from '../components/backup/backupTexts';
+import { MergeRules } from '../components/backup/MergeRules';
 import { PageIntro } from '../components/backup/PageIntro';
+import { RestoreEffectNotices } from '../components/backup/RestoreEffectNotices';
 import { TaskProgress } from '../components/backup/TaskProgress';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Notice,
-  Screen,
-  type ScrollContentRef,
-} from '../components/common';
+import { Button, Notice, Screen, type ScrollContentRef } from '../components/common';
 import { ILLUSTRATIONS } from '../content/images';
 import { countMissingPhotos } from '../export/backup/format';
 import type { Backup } from '../export/backup/readBackup';
@@ -38,7 +33,8 @@ function getIntro(backup: Backup | null, isRestored: boolean): { title: string; 
 
 export function RestoreScreen(): ReactElement {
   const navigation = useNavigation();
-  const { percent, backup, failure, isRestored, pickBackup, restore, cancel } = useRestore();
+  const { percent, backup, failure, result, pickBackup, restore, cancel } = useRestore();
+  const isRestored = result !== null;
   const incompleteness = backup && formatIncompleteness(backup.manifest);
   const scrollRef = useRef<ScrollContentRef>(null);
 
@@ -46,10 +42,12 @@ export function RestoreScreen(): ReactElement {
 
   function renderFooter(): ReactElement {
     if (percent !== null) {
-      return <TaskProgress label="Sicherung wird gelesen" percent={percent} onCancel={cancel} />;
+      const label = backup ? 'Sicherung wird eingespielt' : 'Sicherung wird geprüft';
+      return <TaskProgress label={label} percent={percent} onCancel={cancel} />;
     }
-    if (!backup)
+    if (!backup) {
       return <Button label="Datei wählen" icon="folder-open-outline" onPress={pickBackup} />;
+    }
     return (
       <>
         {isRestored ? (
@@ -73,6 +71,13 @@ export function RestoreScreen(): ReactElement {
         />
       )}
       {incompleteness && <Notice icon="alert-circle-outline" tone="accent" text={incompleteness} />}
+      {backup && !isRestored && <RestoreEffectNotices data={backup.data} />}
+      {isRestored && result.conflictCount > 0 && (
+        <Notice
+          icon="copy-outline"
+          text="Frühere Fassungen deiner Texte findest du im Journal. Such nach „frühere Fassung“."
+        />
+      )}
       {backup && (
         <BackupSummaryCard
           caption="Das ist enthalten"
@@ -80,23 +85,7 @@ export function RestoreScreen(): ReactElement {
           missingPhotoCount={countMissingPhotos(backup.manifest)}
         />
       )}
-      <ListGroup>
-        <ListRow
-          icon="add-outline"
-          label="Ergänzt, was fehlt"
-          detail="Deine Einträge hier bleiben."
-        />
-        <ListRow
-          icon="copy-outline"
-          label="Der neuere Text gilt"
-          detail="Der ältere kommt ins Journal."
-        />
-        <ListRow
-          icon="mail-outline"
-          label="Versiegelt bleibt versiegelt"
-          detail="Für die Wünsche eines Jahres gilt der Stand, der weiter ist."
-        />
-      </ListGroup>
+      {!isRestored && <MergeRules />}
     </Screen>
   );
 }

@@ -7,8 +7,6 @@ export interface WriteQueue {
   waitUntilSaved(): Promise<void>;
   /** Skips the delay before the next retry. */
   retryNow(): void;
-  /** Ends all writing, retries included. */
-  stop(): void;
 }
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -22,7 +20,6 @@ export function createWriteQueue(onStateChange: (state: SaveState) => void): Wri
   const jobs: { key: string; write: () => Promise<void> }[] = [];
   const savedListeners: (() => void)[] = [];
   let isWriting = false;
-  let isStopped = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,7 +28,7 @@ export function createWriteQueue(onStateChange: (state: SaveState) => void): Wri
     clearTimeout(retryTimer);
     isWriting = true;
     try {
-      for (let job = jobs[0]; job && !isStopped; job = jobs[0]) {
+      for (let job = jobs[0]; job; job = jobs[0]) {
         await job.write();
         jobs.shift();
         failureCount = 0;
@@ -47,7 +44,6 @@ export function createWriteQueue(onStateChange: (state: SaveState) => void): Wri
   }
 
   function scheduleRetry(): void {
-    if (isStopped) return;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     failureCount += 1;
     retryTimer = setTimeout(() => void processJobs(), delayMs);
@@ -66,9 +62,5 @@ export function createWriteQueue(onStateChange: (state: SaveState) => void): Wri
     waitUntilSaved: () =>
       new Promise((resolve) => (jobs.length === 0 ? resolve() : savedListeners.push(resolve))),
     retryNow: () => void processJobs(),
-    stop() {
-      isStopped = true;
-      clearTimeout(retryTimer);
-    },
   };
 }

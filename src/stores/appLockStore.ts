@@ -2,8 +2,6 @@ import type { AppStateStatus } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AuthenticationResult } from '../services/authentication';
 import type { Services } from '../services/services';
-import { SETTINGS_PARTITION } from '../storage/partitions';
-import { NEVER_UPDATED } from '../types/record';
 import type { Stores } from './createStores';
 
 /** `covered` hides the content while the app is not active, and ends without authentication. */
@@ -36,22 +34,13 @@ export const SYSTEM_DIALOG_TIMEOUT_MS = 10 * 60_000;
 
 export function createAppLockStore(
   { authentication, clock }: Pick<Services, 'authentication' | 'clock'>,
-  stores: Pick<Stores, 'settings' | 'storageStatus'>,
+  stores: Pick<Stores, 'settings'>,
 ): StoreApi<AppLockState> {
   let backgroundPeriod: BackgroundPeriod | null = null;
   let systemDialogCount = 0;
   let shouldPrompt = true;
 
   const isEnabled = (): boolean => stores.settings.getState().settings.appLock;
-
-  /** Settings that failed to load may have had the lock on. */
-  function isSettingUnknown(): boolean {
-    const { unreadableValues } = stores.storageStatus.getState();
-    return (
-      stores.settings.getState().settings.updatedAt === NEVER_UPDATED &&
-      unreadableValues.some(({ name }) => name === SETTINGS_PARTITION.name)
-    );
-  }
 
   /** The clock can be set back, and monotonic time can pause during sleep, so both count. */
   function hasTimedOut(period: BackgroundPeriod): boolean {
@@ -103,7 +92,7 @@ export function createAppLockStore(
       status: 'starting',
       isPrompting: false,
       hasUnlockFailed: false,
-      start: () => set({ status: isEnabled() || isSettingUnknown() ? 'locked' : 'unlocked' }),
+      start: () => set({ status: isEnabled() ? 'locked' : 'unlocked' }),
       handleAppStateChange: (appState) =>
         appState === 'active' ? handleReturn() : handleLeave(appState),
       async unlock() {

@@ -16,6 +16,7 @@ import { createPendingEdits, type PendingEdits } from './pendingEdits';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createStorageStatusStore, type StorageStatusState } from './storageStatusStore';
 import type { StoreContext } from './storeContext';
+import { createTemporaryFiles, type TemporaryFiles } from './temporaryFiles';
 import { createTimeStore, type TimeState } from './timeStore';
 
 export interface Stores extends Pick<StoreContext, 'removePhotosAfterSave'> {
@@ -27,6 +28,7 @@ export interface Stores extends Pick<StoreContext, 'removePhotosAfterSave'> {
   cardNotes: StoreApi<CardNoteState>;
   board: StoreApi<BoardState>;
   pendingEdits: PendingEdits;
+  temporaryFiles: TemporaryFiles;
   writeQueue: WriteQueue;
   getCycleActions(year: number): CycleActions;
   /** Loads the settings and the newest cycle in two round trips. All else loads on demand. */
@@ -100,6 +102,7 @@ export function createStores({ clock, random, storage, photos }: StoreServices):
     cardNotes,
     board: createBoardStore(context),
     pendingEdits: createPendingEdits(),
+    temporaryFiles: createTemporaryFiles(),
     writeQueue,
     removePhotosAfterSave,
     getCycleActions: (year) => createCycleActions(context, { cycles, settings }, year),

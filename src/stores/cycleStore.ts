@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCycle, reconcileArchiveState } from '../domain/cycleLifecycle';
+import { eraseSealedDrafts } from '../domain/sealedDrafts';
 import { canStartNextCycle, getSeasonYear } from '../domain/season';
-import { eraseSealedDrafts } from '../domain/wishes';
 import { CYCLE_FAMILY } from '../storage/partitions';
 import type { Cycle, CycleChoices } from '../types/cycle';
 import type { StoreContext } from './storeContext';
@@ -17,8 +17,11 @@ export interface CycleStoreState {
   loadArchive(): Promise<void>;
   /** Starts the cycle of the season and archives its predecessor, if the rules allow it. */
   startCycle(choices: CycleChoices): void;
-  /** Stores each cycle in place of the one of its year, which must be loaded. */
-  saveCycles(cycles: readonly Cycle[]): void;
+  /**
+   * Stores each cycle in place of the one of its year, which must be loaded. The cycles of
+   * `removedYears` go in the same update, so that no screen sees a state without a cycle.
+   */
+  saveCycles(cycles: readonly Cycle[], removedYears?: readonly number[]): void;
   removeCycle(year: number): Promise<void>;
 }
 
@@ -74,17 +77,17 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
         if (get().cycles.some(({ year }) => year === getSeasonYear(now))) return;
         get().saveCycles([createCycle(choices, now, get().cycles[0])]);
       },
-      saveCycles(changedCycles) {
-        const changedYears = changedCycles.map(({ year }) => year);
+      saveCycles(changedCycles, removedYears = []) {
+        removedYears.forEach((year) => repository.remove(CYCLE_FAMILY.getPartition(String(year))));
+        const changedYears = [...changedCycles.map(({ year }) => year), ...removedYears];
         const otherCycles = get().cycles.filter(({ year }) => !changedYears.includes(year));
         commit([...otherCycles, ...changedCycles], changedCycles);
       },
       async removeCycle(year) {
         await get().loadArchive();
-        repository.remove(CYCLE_FAMILY.getPartition(String(year)));
-        // Set first, because the commit can mount onboarding, which reads it.
+        // Set first, because the removal can mount onboarding, which reads it.
         set({ hasRemovedCycle: true });
-        commit(get().cycles.filter((cycle) => cycle.year !== year));
+        get().saveCycles([], [year]);
       },
     };
   });

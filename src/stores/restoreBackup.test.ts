@@ -1,5 +1,11 @@
-import { createDraftCycle, createEmptyCycle } from '../../dev/scenarios/sampleCycles';
 import {
+  createDraftCycle,
+  createEmptyCycle,
+  createSealedCycle,
+} from '../../dev/scenarios/sampleCycles';
+import { createFakeStorage } from '../../dev/storage.fake';
+import {
+  cloneDevice,
   createBackupBytes,
   createDevice,
   createEntry,
@@ -11,6 +17,7 @@ import {
   startStores,
 } from '../../test/backupDevice';
 import { readStores } from '../../test/readStores';
+import { listInterruptedStates } from '../../test/storeHarness';
 import { MAX_BOARD_ITEMS } from '../constants/limits';
 import { createSequence } from '../domain/arrays';
 import { formatKey } from '../storage/keys';
@@ -74,6 +81,63 @@ test('a cycle fresh from onboarding takes the choices of the backup', async () =
   );
 
   expect(cycles).toMatchObject([choices]);
+});
+
+describe('a backup of 2027 on a phone whose onboarding has started 2028', () => {
+  const SEALED = createSealedCycle(2027, () => 0);
+  const JANUARY = '2027-01-12T12:00';
+  const ARCHIVED = { year: 2027, archivedAt: expect.any(String) };
+
+  async function createNewPhone(time: string, cycle = createEmptyCycle(2028)) {
+    const target = await createDevice({ cycles: [cycle] });
+    target.clock.now = () => new Date(time);
+    return target;
+  }
+
+  test('replaces the empty cycle before October', async () => {
+    const { cycles } = await restoreFrom({ cycles: [SEALED] }, await createNewPhone(JANUARY));
+
+    expect(cycles).toEqual([SEALED]);
+  });
+
+  test('gives the same result when it is repeated after the first write', async () => {
+    const target = await createNewPhone(JANUARY);
+    const interruptedTarget = cloneDevice(target);
+    await restoreFrom({ cycles: [SEALED] }, target);
+    const [, valuesAfterRemoval] = listInterruptedStates(
+      interruptedTarget.storage.values,
+      target.storage.writes.filter(({ key }) => key.includes('cycle/')),
+    );
+    interruptedTarget.storage = createFakeStorage(valuesAfterRemoval);
+
+    const { cycles } = await restoreFrom({ cycles: [SEALED] }, interruptedTarget);
+
+    expect(cycles).toEqual([SEALED]);
+  });
+
+  test('goes to the archive from October', async () => {
+    const target = await createNewPhone('2027-10-01T12:00');
+
+    const { cycles } = await restoreFrom({ cycles: [SEALED] }, target);
+
+    expect(cycles).toMatchObject([{ year: 2028 }, ARCHIVED]);
+  });
+
+  test('goes to the archive if the newer cycle holds a draft', async () => {
+    const target = await createNewPhone(JANUARY, createDraftCycle(2028, 1));
+
+    const { cycles } = await restoreFrom({ cycles: [SEALED] }, target);
+
+    expect(cycles).toMatchObject([createDraftCycle(2028, 1), ARCHIVED]);
+  });
+
+  test('leaves the empty cycle if it holds only an archived one', async () => {
+    const archived = { ...SEALED, archivedAt: LATER };
+
+    const { cycles } = await restoreFrom({ cycles: [archived] }, await createNewPhone(JANUARY));
+
+    expect(cycles).toMatchObject([{ year: 2028 }, ARCHIVED]);
+  });
 });
 
 test('a fresh install takes the theme, but not the lock, the reminders or the unlock', async () => {

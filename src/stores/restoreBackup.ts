@@ -11,18 +11,24 @@ import { loadBackupData } from './createBackup';
 import type { Stores } from './createStores';
 
 export interface RestoreServices {
+  clock: Services['clock'];
   fileSystem: Pick<Services['fileSystem'], 'openReader'>;
   photos: Pick<Services['photos'], 'exists' | 'writeBytes' | 'remove'>;
 }
 
+export interface RestoreResult {
+  /** The number of losing versions that this restore has added to the journal. */
+  conflictCount: number;
+}
+
 /** Writes the files that the merged records will name. A failure removes the new photos again. */
 async function writePhotos(
-  { fileSystem, photos }: RestoreServices,
+  { clock, fileSystem, photos }: RestoreServices,
   stored: BackupData,
   backup: Backup,
   options: TaskOptions,
 ): Promise<void> {
-  const mergedIds = new Set(listPhotoIds(mergeBackup(stored, backup.data)));
+  const mergedIds = new Set(listPhotoIds(mergeBackup(stored, backup.data, clock.now())));
   const files = backup.photoFiles.filter(({ photoId }) => mergedIds.has(photoId));
   const storedIds = new Set(listPhotoIds(stored));
   const addedIds = new Set<string>();
@@ -83,8 +89,21 @@ async function saveMergedData(
   if (excludeItems(merged.board, stored.board).length > 0) {
     stores.board.getState().saveItems([...merged.board]);
   }
+  const removedYears = stored.cycles
+    .map(({ year }) => year)
+    .filter((year) => !merged.cycles.some((cycle) => cycle.year === year));
   // Last, since a current cycle ends onboarding, from where an interrupted restore is repeated.
-  stores.cycles.getState().saveCycles(excludeItems(merged.cycles, stored.cycles));
+  stores.cycles.getState().saveCycles(excludeItems(merged.cycles, stored.cycles), removedYears);
+}
+
+/** The entries that neither side had hold the versions that lost a conflict. */
+function countConflictEntries(
+  stored: BackupData,
+  restored: BackupData,
+  merged: BackupData,
+): number {
+  const knownIds = new Set([...stored.entries, ...restored.entries].map(({ id }) => id));
+  return merged.entries.filter(({ id }) => !knownIds.has(id)).length;
 }
 
 /**
@@ -96,10 +115,12 @@ export async function restoreBackup(
   services: RestoreServices,
   backup: Backup,
   options: TaskOptions = {},
-): Promise<void> {
+): Promise<RestoreResult> {
   await writePhotos(services, await loadBackupData(stores), backup, options);
   // Writing the photos can take minutes, so the merge starts from the state after it.
   const stored = await loadBackupData(stores);
-  await saveMergedData(stores, stored, mergeBackup(stored, backup.data));
+  const merged = mergeBackup(stored, backup.data, services.clock.now());
+  await saveMergedData(stores, stored, merged);
   await stores.writeQueue.waitUntilSaved();
+  return { conflictCount: countConflictEntries(stored, backup.data, merged) };
 }

@@ -121,6 +121,8 @@ let history: RecordedStep[];
 let writePoints: (RecordedStep & { writeIndex: number; label: string })[];
 
 beforeAll(async () => {
+  // No retry timer fires, so a rejected write stays pending until a test retries it.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   history = await recordHistory();
   writePoints = history.flatMap((recorded) =>
     Array.from({ length: recorded.writeCount }, (_, writeIndex) => ({
@@ -149,8 +151,7 @@ test.each([
   async (_, type) => {
     for (const point of writePoints) {
       const { step, valuesBefore, writeIndex, label } = point;
-      const { services, stores } = await runStep(step, valuesBefore, { type, writeIndex });
-      stores.writeQueue.stop();
+      const { services } = await runStep(step, valuesBefore, { type, writeIndex });
 
       const violations = listViolations(await readStores(services), point, services);
 

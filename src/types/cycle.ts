@@ -10,8 +10,12 @@ const releaseSchema = v.object({
   releasedAt: instantSchema,
 });
 
+/** The oldest cycle whose unsealed drafts were carried over into these wishes, if there is one. */
+const carriedFromYearSchema = v.optional(v.number());
+
 const draftWishesSchema = v.object({
   status: v.literal('draft'),
+  carriedFromYear: carriedFromYearSchema,
   drafts: v.pipe(v.array(noteSchema), v.length(13)),
 });
 
@@ -20,6 +24,7 @@ const encodedTextSchema = v.pipe(v.string(), v.regex(/^[0-9a-f]*$/));
 
 const sealedWishesSchema = v.object({
   status: v.literal('sealed'),
+  carriedFromYear: carriedFromYearSchema,
   sealedAt: instantSchema,
   /** The wishes still to be released. The thirteenth is kept apart, so no release can take it. */
   unreleased: v.array(encodedTextSchema),
@@ -75,6 +80,7 @@ export type Cycle = v.InferOutput<typeof cycleSchema>;
 export type CycleChoices = Pick<Cycle, 'startDay' | 'nightOneMonth'>;
 export type CycleState = 'preparation' | 'active' | 'reflection' | 'archived';
 export type Wishes = Cycle['wishes'];
+export type DraftWishes = v.InferOutput<typeof draftWishesSchema>;
 export type SealedWishes = v.InferOutput<typeof sealedWishesSchema>;
 export type Release = v.InferOutput<typeof releaseSchema>;
 export type ReleaseMode = Release['mode'];

@@ -32,7 +32,7 @@ function ArchivedCycleLoader({ year, title, children }: CycleLoaderProps): React
         <EmptyState
           illustration={ILLUSTRATIONS.archive}
           title="Nicht im Archiv"
-          text="Diese Rauhnächte sind auf diesem Gerät nicht gespeichert."
+          text="Diese Rauhnächte sind auf diesem Telefon nicht gespeichert."
           action={{ label: 'Zum Archiv', onPress: () => navigation.navigate('Archive') }}
         />
       ) : (

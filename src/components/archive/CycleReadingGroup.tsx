@@ -13,7 +13,7 @@ export function CycleReadingGroup({ cycle }: { cycle: Cycle }): ReactElement {
     <ListGroup>
       <ListRow
         icon="moon-outline"
-        label="Rückblick"
+        label="Rückblick auf die Nächte"
         detail="Deine Worte aus zwölf Nächten"
         onPress={() => navigation.navigate('Review', { year })}
       />

@@ -5,9 +5,11 @@ import Toast from 'react-native-toast-message';
 import { useStores } from '../../contexts/AppContext';
 import { formatCycleCounts } from '../../domain/cycleText';
 import { formatSeason } from '../../domain/format';
+import { getCycleState } from '../../domain/season';
+import { useNow } from '../../hooks/useNow';
 import type { Cycle } from '../../types/cycle';
 import type { JournalEntry } from '../../types/journal';
-import { AppText, Button, ConfirmDialog } from '../common';
+import { AppText, Button, ConfirmDialog, Notice } from '../common';
 
 interface DeleteCycleDialogProps {
   cycle: Cycle;
@@ -23,6 +25,7 @@ export function DeleteCycleDialog({
 }: DeleteCycleDialogProps): ReactElement {
   const navigation = useNavigation();
   const { cycles, journal } = useStores();
+  const hasSeasonBegun = getCycleState(cycle, useNow()) === 'active';
   const season = formatSeason(cycle.year);
 
   const handleBackup = (): void => {
@@ -42,7 +45,7 @@ export function DeleteCycleDialog({
   return (
     <ConfirmDialog
       title={`Rauhnächte ${season} löschen?`}
-      message="Du löschst Wünsche, Monatsnotizen, deinen Übergang und:"
+      message="Deine Wünsche, Monatsnotizen und dein Übergang werden gelöscht. Dazu kommen:"
       confirmLabel="Endgültig löschen"
       destructive
       onConfirm={() => void handleDelete()}
@@ -56,8 +59,16 @@ export function DeleteCycleDialog({
         ))}
       </View>
       <AppText variant="label" color="textSecondary">
-        Das übrige Journal, Visionboard und Kartennotizen bleiben.
+        Es geht um die Einträge vom 21. Dezember bis 6. Januar. Das übrige Journal, das Visionboard
+        und deine Gedanken zu den Karten bleiben.
       </AppText>
+      {hasSeasonBegun && (
+        <Notice
+          icon="mail-outline"
+          tone="accent"
+          text="Die erste Nacht hat begonnen. Neue Wünsche kannst du in diesen Rauhnächten nicht mehr versiegeln."
+        />
+      )}
       <Button label="Zuerst sichern" variant="secondary" onPress={handleBackup} />
     </ConfirmDialog>
   );

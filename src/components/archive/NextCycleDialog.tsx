@@ -15,7 +15,9 @@ interface NextCycleDialogProps {
 function getWishNotice(wishes: Wishes): string | null {
   if (wishes.status === 'draft') {
     const hasDrafts = countWrittenDrafts(wishes.drafts) > 0;
-    return hasDrafts ? 'Deine unversiegelten Wünsche nimmst du als Entwürfe mit.' : null;
+    return hasDrafts
+      ? 'Deine unversiegelten Wünsche nimmst du als Entwürfe mit. Sobald du versiegelst, verschwinden sie aus dem Archiv.'
+      : null;
   }
   const unreleasedCount = wishes.unreleased.length;
   const sentences = [
@@ -30,14 +32,15 @@ export function NextCycleDialog({ cycle, ...dialogProps }: NextCycleDialogProps)
   const wishNotice = getWishNotice(cycle.wishes);
   return (
     <ConfirmDialog
-      title={`${formatSeason(cycle.year)} kommt ins Archiv`}
-      message="Nächte, Wünsche, deinen Übergang und die Notizen vergangener Monate kannst du dort lesen, aber nicht mehr ändern."
+      title={`Rauhnächte ${formatSeason(cycle.year)} archivieren?`}
+      message="Nächte, Wünsche, deinen Übergang und die Notizen vergangener Monate kannst du im Archiv lesen, aber nicht mehr ändern."
       confirmLabel="Archivieren und beginnen"
       {...dialogProps}
     >
       {wishNotice !== null && <Notice icon="mail-outline" tone="accent" text={wishNotice} />}
       <AppText variant="label" color="textSecondary">
-        Journal, Visionboard und Karten bleiben. Die Checkliste beginnt neu.
+        Journal, Visionboard und deine Gedanken zu den Karten bleiben. Deine Liste zur Vorbereitung
+        beginnt neu.
       </AppText>
     </ConfirmDialog>
   );

@@ -40,7 +40,7 @@ export function NextCycleForm({ currentCycle }: { currentCycle: Cycle }): ReactE
       image={SCENES.preparation[scheme]}
       imageScheme={scheme}
       hero={<HeroTitle overline={`Rauhnächte ${formatSeason(year)}`} title="Ein neuer Winter" />}
-      footer={<Button label="Beginnen" onPress={() => setIsDialogOpen(true)} />}
+      footer={<Button label="Weiter" onPress={() => setIsDialogOpen(true)} />}
     >
       <Card>
         <AppText>An welchem Abend beginnen deine zwölf Nächte?</AppText>

@@ -22,7 +22,8 @@ export function BackupOfferCard(): ReactElement | null {
     <Card>
       <CardCaption icon="archive-outline" label="Bewahre deine Nächte" />
       <AppText centered>
-        Was du geschrieben hast, liegt nur auf diesem Telefon. Mit einer Sicherung bleibt es dir.
+        Was du geschrieben hast, liegt auf diesem Telefon. Mit einer Sicherung bleibt es dir, auch
+        wenn du das Telefon wechselst.
       </AppText>
       <View style={styles.buttons}>
         <Button label="Sicherung erstellen" onPress={() => navigation.navigate('Backup')} />

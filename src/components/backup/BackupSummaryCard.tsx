@@ -19,7 +19,7 @@ function formatDetails({ cycles, cardNotes, board }: BackupData): string {
   return [
     years.length > 0 && `Rauhnächte ${seasons.map(formatSeason).join(' bis ')}`,
     cardNotes.length > 0 &&
-      formatCount(cardNotes.length, 'Gedanke zu Karten', 'Gedanken zu Karten'),
+      formatCount(cardNotes.length, 'Gedanke zu den Karten', 'Gedanken zu den Karten'),
     board.length > 0 && `Visionboard mit ${formatCount(board.length, 'Kachel', 'Kacheln')}`,
   ]
     .filter(Boolean)

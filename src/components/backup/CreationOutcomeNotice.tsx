@@ -5,9 +5,9 @@ import { formatIncompleteness } from './backupTexts';
 
 const FAILURE_TEXTS = {
   writeFailed:
-    'Die Sicherung ließ sich nicht schreiben. Deine Daten sind unverändert. Prüfe den freien Speicher und versuche es erneut.',
+    'Die Sicherung ließ sich nicht schreiben. Deine Daten sind unverändert. Prüfe den freien Speicher und versuch es noch einmal.',
   shareFailed:
-    'Die Sicherung ließ sich nicht weitergeben. Deine Daten sind unverändert. Versuche es erneut.',
+    'Die Sicherung ließ sich nicht weitergeben. Deine Daten sind unverändert. Versuch es noch einmal.',
   yearTooLarge:
     'Dieses Jahr ist zu groß für eine Sicherung. Deine Texte kannst du im Archiv als Text exportieren.',
 };
@@ -22,8 +22,9 @@ export function CreationOutcomeNotice({ outcome }: { outcome: CreationOutcome })
     return <Notice icon="alert-circle-outline" tone="error" text={FAILURE_TEXTS[outcome.status]} />;
   }
   const incompleteness = formatIncompleteness(outcome.manifest);
-  if (incompleteness)
+  if (incompleteness) {
     return <Notice icon="alert-circle-outline" tone="error" text={incompleteness} />;
+  }
   return (
     <Notice
       icon="checkmark-circle-outline"

@@ -12,21 +12,21 @@ const LIMITS_TEXT = [
 ].join(', ');
 
 export const RESTORE_FAILURE_TEXTS: Record<RestoreFailure, string> = {
-  empty: 'Die Datei ist leer. Lade sie noch einmal herunter oder wähle eine andere.',
-  truncated:
-    'Die Datei ist unvollständig, ihr Ende fehlt. Lade sie noch einmal herunter oder wähle eine andere.',
+  empty: 'Die Datei ist leer. Wähle eine andere Kopie der Sicherung.',
+  truncated: 'Die Datei ist unvollständig, ihr Ende fehlt. Wähle eine andere Kopie der Sicherung.',
   foreign:
     'Das ist keine Sicherung von Zwölfnacht. Auch Text- und PDF-Exporte lassen sich nicht einspielen. Wähle die ZIP-Datei deiner Sicherung.',
-  damaged: 'Die Sicherung ist beschädigt. Lade sie noch einmal herunter oder wähle eine andere.',
+  damaged: 'Die Sicherung ist beschädigt. Wähle eine andere Kopie.',
   unsupported:
     'Die Datei hat ein Passwort oder ist ungewöhnlich gepackt. Entpacke sie und packe sie als einfache ZIP-Datei neu.',
   newerVersion:
     'Die Sicherung stammt aus einer neueren Version von Zwölfnacht. Aktualisiere zuerst die App.',
   tooLarge: `Die Datei ist zu groß. Eine Sicherung umfasst höchstens ${LIMITS_TEXT}.`,
-  cancelled: 'Du hast abgebrochen.',
-  readFailed: 'Die Datei ließ sich nicht öffnen. Prüfe den freien Speicher und wähle sie erneut.',
+  cancelled: 'Das Einspielen ist abgebrochen.',
+  readFailed:
+    'Die Datei ließ sich nicht öffnen. Prüfe den freien Speicher und wähle sie noch einmal.',
   writeFailed:
-    'Das Einspielen hat nicht geklappt. Prüfe den freien Speicher und versuche es erneut.',
+    'Das Einspielen hat nicht geklappt. Prüfe den freien Speicher und versuch es noch einmal.',
 };
 
 /** "6. Januar 2027" */
@@ -44,7 +44,7 @@ export function formatIncompleteness(manifest: Manifest): string | null {
   const valueCount = manifest.unreadableValueCount;
   const parts = [
     photoCount > 0 && formatCount(photoCount, 'Foto', 'Fotos'),
-    valueCount > 0 && formatCount(valueCount, 'gespeicherter Bereich', 'gespeicherte Bereiche'),
+    valueCount > 0 && formatCount(valueCount, 'Teil deiner Daten', 'Teile deiner Daten'),
   ].filter(Boolean);
   if (parts.length === 0) return null;
   const verb = photoCount + valueCount === 1 ? 'war' : 'waren';

@@ -11,7 +11,8 @@ import type { IconName } from '../common';
 
 export const UNREADABLE_REASON_TEXTS: Record<UnreadableValue['reason'], string> = {
   damaged: 'Beschädigt. Eine Sicherung kann den Inhalt zurückbringen.',
-  readFailed: 'Der Speicher hat nicht geantwortet. Beim nächsten Start versucht es die App erneut.',
+  readFailed:
+    'Der Speicher hat nicht geantwortet. Beim nächsten Start versucht es die App noch einmal.',
   newerVersion: 'Aus einer neueren Version. Aktualisiere die App, dann ist alles wieder da.',
 };
 
@@ -28,7 +29,7 @@ export function describePartition(name: string): { icon: IconName; label: string
     return { icon: 'book-outline', label: `Journal, ${formatMonthKey(suffix)}` };
   }
   if (name.startsWith(CARD_NOTE_FAMILY.prefix) && isMonthKey) {
-    return { icon: 'albums-outline', label: `Gedanken zu Karten, ${formatMonthKey(suffix)}` };
+    return { icon: 'albums-outline', label: `Gedanken zu den Karten, ${formatMonthKey(suffix)}` };
   }
   return { icon: 'document-outline', label: 'Weitere Daten' };
 }

@@ -7,17 +7,22 @@ import { APP_NAME } from '../../constants/app';
 import { SCENES } from '../../content/images';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing } from '../../theme';
 // By path: the index of the common components imports this file through Dialog and Sheet.
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 
+const UNLOCK_FAILURE_TEXT =
+  'Die App ist noch gesperrt. Du kannst auch den Code deines Telefons verwenden.';
+
 /** Fills the screen. While the app is only covered, it shows no control. */
 export function LockCover({ isLocked }: { isLocked: boolean }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { unlock, isPrompting, hasUnlockFailed } = useAppLock((state) => state);
+  useAnnouncement(isLocked && hasUnlockFailed ? UNLOCK_FAILURE_TEXT : null);
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
       <StatusBar style="light" />
@@ -34,13 +39,13 @@ export function LockCover({ isLocked }: { isLocked: boolean }): ReactElement {
           <AppText variant="display" role="heading" centered>
             {APP_NAME}
           </AppText>
-          {isLocked && <AppText centered>Was du schreibst, bleibt bei dir.</AppText>}
+          {isLocked && <AppText centered>Dein Journal ist gesperrt.</AppText>}
         </View>
         {isLocked && (
           <View style={styles.actions}>
             {hasUnlockFailed && (
-              <AppText variant="label" role="alert" centered>
-                Die App ist noch gesperrt. Du kannst auch den Code deines Telefons verwenden.
+              <AppText variant="label" centered>
+                {UNLOCK_FAILURE_TEXT}
               </AppText>
             )}
             <Button

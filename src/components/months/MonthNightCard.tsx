@@ -32,7 +32,7 @@ export function MonthNightCard({ cycle, night }: MonthNightCardProps): ReactElem
       <AnswerList answers={answers} />
       {isOpen && answers.length === 0 && (
         <AppText variant="label" color="textSecondary" centered>
-          In dieser Nacht stehen keine Antworten.
+          Zu dieser Nacht gibt es noch keine Antworten.
         </AppText>
       )}
       {!isOpen && (

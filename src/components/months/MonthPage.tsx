@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { Fragment, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { NIGHT_COUNT } from '../../constants/limits';
 import { getChapter } from '../../content/chapters';
 import { getNightImages } from '../../content/images';
@@ -10,6 +10,7 @@ import { formatMonthKey, formatNight, getMonthName } from '../../domain/format';
 import { getNightOfMonth } from '../../domain/monthMapping';
 import { useSetting } from '../../hooks/useSettings';
 import type { RootStackParamList } from '../../navigation/types';
+import { spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { AppText, Card, CardCaption, HeroScreen, HeroTitle, OriginTag } from '../common';
 import { LockedFeatureCard } from './LockedFeatureCard';
@@ -41,7 +42,7 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
       image={getNightImages(night).scene}
       hero={<HeroTitle overline={`${formatNight(night)} · ${name}`} title={oldName} />}
     >
-      <Card>
+      <Card style={styles.periodCard}>
         <PeriodBar
           label={formatMonthKey(monthKey)}
           hasPrevious={night > 1}
@@ -49,12 +50,6 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
           onStep={handleStep}
           onOpenOverview={() => navigation.popTo('Months', { year: cycle.year })}
         />
-        <CardCaption
-          icon="book-outline"
-          label="Monatsname"
-          accessory={<OriginTag origin={origin} />}
-        />
-        <AppText variant="story">{meaning}</AppText>
       </Card>
       {/* The key saves typed text and resets the entry list when the month changes. */}
       <Fragment key={monthKey}>
@@ -75,8 +70,20 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
           />
         )}
         <MonthNote cycle={cycle} month={month} />
+        <Card>
+          <CardCaption
+            icon="book-outline"
+            label="Monatsname"
+            accessory={<OriginTag origin={origin} />}
+          />
+          <AppText variant="story">{meaning}</AppText>
+        </Card>
         {unlocked && <MonthJournal month={month} monthKey={monthKey} />}
       </Fragment>
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  periodCard: { paddingVertical: spacing.sm },
+});

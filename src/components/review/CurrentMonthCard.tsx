@@ -2,39 +2,58 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getChapter } from '../../content/chapters';
-import { type CycleMonth, findCycleMonth } from '../../domain/cycleMonths';
+import { type CycleMonth, findCycleMonth, getCycleMonth } from '../../domain/cycleMonths';
 import { formatMonthKey, formatNight, getMonthName } from '../../domain/format';
+import { getCycleState } from '../../domain/season';
 import { useCurrentMonthKey } from '../../hooks/useCurrentMonthKey';
 import { useAllCycles, useCurrentCycleWhileFocused } from '../../hooks/useCycles';
+import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
+import type { Cycle } from '../../types/cycle';
 import { AppText, Button, Card, CardCaption } from '../common';
 import { NightSentence } from './NightSentence';
 import { NightThumbnail } from './NightThumbnail';
 
-/** The current month with its night, from the newest cycle that covers it. */
+/**
+ * The current month with its night, from the newest cycle that covers it. Between the nights and
+ * a year that begins in March, it shows that first month.
+ */
 export function CurrentMonthCard(): ReactElement {
   const cycle = useCurrentCycleWhileFocused();
-  const monthKey = useCurrentMonthKey();
-  const cycleMonth = findCycleMonth(cycle, monthKey);
-  if (!cycleMonth) return <ArchivedMonthCard monthKey={monthKey} />;
+  const cycleMonth = findCycleMonth(cycle, useCurrentMonthKey());
+  if (!cycleMonth) return <UncoveredMonthCard currentCycle={cycle} />;
   return <MonthCard year={cycle.year} cycleMonth={cycleMonth} />;
 }
 
 /** A component of its own, so that the archive loads only when it is needed. */
-function ArchivedMonthCard({ monthKey }: { monthKey: string }): ReactElement | null {
-  for (const cycle of useAllCycles() ?? []) {
+function UncoveredMonthCard({ currentCycle }: { currentCycle: Cycle }): ReactElement | null {
+  const cycles = useAllCycles();
+  const monthKey = useCurrentMonthKey();
+  const state = getCycleState(currentCycle, useNow());
+  if (!cycles) return null;
+  for (const cycle of cycles) {
     const cycleMonth = findCycleMonth(cycle, monthKey);
     if (cycleMonth) return <MonthCard year={cycle.year} cycleMonth={cycleMonth} />;
   }
-  return null;
+
+  const firstMonth = getCycleMonth(currentCycle, 1);
+  if (state !== 'reflection' || monthKey > firstMonth.monthKey) return null;
+  const caption = `Dein Jahr beginnt im ${getMonthName(firstMonth.month).name}`;
+  return <MonthCard year={currentCycle.year} cycleMonth={firstMonth} caption={caption} />;
 }
 
-function MonthCard({ year, cycleMonth }: { year: number; cycleMonth: CycleMonth }): ReactElement {
+interface MonthCardProps {
+  year: number;
+  cycleMonth: CycleMonth;
+  caption?: string;
+}
+
+function MonthCard({ year, cycleMonth, caption }: MonthCardProps): ReactElement {
   const navigation = useNavigation();
   const { night, month, monthKey } = cycleMonth;
   return (
     <Card>
-      <CardCaption icon="calendar-outline" label={`Dein ${formatMonthKey(monthKey)}`} />
+      <CardCaption icon="calendar-outline" label={caption ?? `Dein ${formatMonthKey(monthKey)}`} />
       <View style={styles.night}>
         <NightThumbnail night={night} />
         <View style={styles.titles}>

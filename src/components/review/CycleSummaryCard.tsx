@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countAnswers } from '../../domain/answers';
 import { formatCycleDates } from '../../domain/cycleText';
+import { NIGHT_NUMBERS } from '../../domain/season';
+import { findRelease } from '../../domain/wishes';
 import { spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { AppText, Card, CardCaption } from '../common';
@@ -13,8 +15,11 @@ interface CycleSummaryCardProps {
 }
 
 export function CycleSummaryCard({ cycle, entryCount }: CycleSummaryCardProps): ReactElement {
+  const nightCount = NIGHT_NUMBERS.filter(
+    (night) => night in cycle.nights || findRelease(cycle, night),
+  ).length;
   const statistics = [
-    { count: Object.keys(cycle.nights).length, singular: 'Nacht', plural: 'Nächte' },
+    { count: nightCount, singular: 'Nacht', plural: 'Nächte' },
     { count: countAnswers(cycle), singular: 'Antwort', plural: 'Antworten' },
     { count: entryCount, singular: 'Eintrag', plural: 'Einträge' },
   ].map(({ count, singular, plural }) => ({ count, noun: count === 1 ? singular : plural }));
@@ -23,7 +28,7 @@ export function CycleSummaryCard({ cycle, entryCount }: CycleSummaryCardProps): 
       <CardCaption icon="moon-outline" label={formatCycleDates(cycle)} />
       {statistics.every(({ count }) => count === 0) ? (
         <AppText color="textSecondary" centered>
-          Hier sammelt sich, was du in den zwölf Nächten schreibst.
+          Was du in den zwölf Nächten schreibst, findest du hier wieder.
         </AppText>
       ) : (
         <View

@@ -7,13 +7,8 @@ import {
 import type { Cycle } from '../../types/cycle';
 import { setMonthNote, setTransition } from '../cycleEdits';
 import { closeNight, getNightEntry, setAnswer, setCheckoff } from '../nightEntries';
-import {
-  eraseSealedDrafts,
-  openThirteenthWish,
-  readThirteenthWish,
-  setThirteenthNote,
-  setWishDraft,
-} from '../wishes';
+import { eraseSealedDrafts } from '../sealedDrafts';
+import { openThirteenthWish, readThirteenthWish, setThirteenthNote, setWishDraft } from '../wishes';
 import { mergeCycles } from './mergeCycles';
 
 const drawFirst = () => 0;
@@ -59,6 +54,37 @@ test('newer drafts neither unseal the wishes nor reach the journal', () => {
 
   expect(result.value.wishes).toEqual(SEALED.wishes);
   expect(JSON.stringify(result)).not.toContain('Testwunsch');
+});
+
+describe('a draft that meets sealed wishes', () => {
+  const BEFORE_SEALING = new Date('2026-01-07T12:00');
+  const AFTER_SEALING = new Date('2026-12-01T12:00');
+
+  function listConflictTexts(text: string, writtenAt: Date) {
+    const { conflictEntries } = mergeCycles(setWishDraft(EMPTY, 2, text, writtenAt), SEALED);
+    return conflictEntries.map((entry) => entry.text);
+  }
+
+  test('goes to the journal if it is new since the sealing', () => {
+    expect(listConflictTexts('Ans Meer', AFTER_SEALING)).toEqual([
+      'Wunsch 3, Rauhnächte 2026/27 (frühere Fassung)\n\nAns Meer',
+    ]);
+  });
+
+  test('is dropped if it was written before the sealing', () => {
+    expect(listConflictTexts('Testwunsh 1', BEFORE_SEALING)).toEqual([]);
+  });
+
+  test.each(['Testwunsch 1', ' testwunsch  5!', 'Testwunsch 7, und zwar bald'])(
+    'is dropped if it holds a sealed wish: "%s"',
+    (text) => {
+      expect(listConflictTexts(text, AFTER_SEALING)).toEqual([]);
+    },
+  );
+
+  test('goes to the journal if a sealed wish is only the start of one of its words', () => {
+    expect(listConflictTexts('Testwunsch 100', AFTER_SEALING)).toHaveLength(1);
+  });
 });
 
 test('erased drafts neither return nor reach the journal', () => {

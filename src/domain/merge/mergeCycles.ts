@@ -1,10 +1,10 @@
-import type { Cycle, NightEntry, Wishes } from '../../types/cycle';
+import type { Cycle, DraftWishes, NightEntry, SealedWishes, Wishes } from '../../types/cycle';
 import type { JournalEntry } from '../../types/journal';
 import type { Note } from '../../types/record';
 import { getItem } from '../arrays';
 import { formatNight, formatSeason, getMonthName } from '../format';
+import { isDraftErased, isDraftUnrelated } from '../sealedDrafts';
 import { isBlank } from '../text';
-import { isDraftErased } from '../wishes';
 import {
   createConflictEntry,
   mergeById,
@@ -50,19 +50,41 @@ function orderByProgress(first: Cycle, second: Cycle): [Cycle, Cycle] {
   return lead > 0 ? [first, second] : [second, first];
 }
 
-function mergeWishes(leading: Wishes, trailing: Wishes, context: MergeContext): Wishes {
-  if (leading.status === 'draft' && trailing.status === 'draft') {
-    const drafts = leading.drafts.map((draft, index) => {
-      const location = locateNote(context, `wish-${index + 1}`, `Wunsch ${index + 1}`);
-      const otherDraft = getItem(trailing.drafts, index);
-      const erasedDraft = [draft, otherDraft].find(isDraftErased);
-      return erasedDraft ?? resolveNotes(draft, otherDraft, location, context.conflictEntries);
-    });
-    return { status: 'draft', drafts };
-  }
-  // Drafts that meet sealed wishes are dropped: in the journal they would reveal what is sealed.
-  if (leading.status === 'draft' || trailing.status === 'draft') return leading;
+function locateDraft(context: MergeContext, index: number): NoteLocation {
+  return locateNote(context, `wish-${index + 1}`, `Wunsch ${index + 1}`);
+}
 
+function mergeDrafts(first: DraftWishes, second: DraftWishes, context: MergeContext): DraftWishes {
+  const drafts = first.drafts.map((draft, index) => {
+    const otherDraft = getItem(second.drafts, index);
+    return (
+      [draft, otherDraft].find(isDraftErased) ??
+      resolveNotes(draft, otherDraft, locateDraft(context, index), context.conflictEntries)
+    );
+  });
+  const years = [first, second].flatMap(({ carriedFromYear }) => carriedFromYear ?? []);
+  const carriedFromYear = years.length > 0 ? Math.min(...years) : undefined;
+  return { status: 'draft', carriedFromYear, drafts };
+}
+
+/** Only unrelated drafts go to the journal. The others would reveal what is sealed. */
+function replaceDrafts(
+  { drafts }: DraftWishes,
+  sealed: SealedWishes,
+  context: MergeContext,
+): SealedWishes {
+  drafts.forEach((draft, index) => {
+    if (isBlank(draft.text) || !isDraftUnrelated(draft, sealed)) return;
+    context.conflictEntries.push(createConflictEntry(draft, locateDraft(context, index)));
+  });
+  return sealed;
+}
+
+function mergeSealedWishes(
+  leading: SealedWishes,
+  trailing: SealedWishes,
+  context: MergeContext,
+): SealedWishes {
   const location = locateNote(context, 'thirteenth', 'Notiz zum dreizehnten Wunsch');
   const trailingNote = trailing.thirteenth.note;
   if (leading.sealedAt !== trailing.sealedAt) {
@@ -79,6 +101,17 @@ function mergeWishes(leading: Wishes, trailing: Wishes, context: MergeContext): 
       note: mergeOptionalNotes(leading.thirteenth.note, trailingNote, location, context),
     },
   };
+}
+
+function mergeWishes(leading: Wishes, trailing: Wishes, context: MergeContext): Wishes {
+  if (leading.status === 'draft') {
+    return trailing.status === 'draft'
+      ? mergeDrafts(leading, trailing, context)
+      : replaceDrafts(leading, trailing, context);
+  }
+  return trailing.status === 'draft'
+    ? replaceDrafts(trailing, leading, context)
+    : mergeSealedWishes(leading, trailing, context);
 }
 
 function mergeNightEntries(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { dragSlip } from '../scripts/support/preview';
+import { burnSlip, finishOnboarding, submitWishes } from '../scripts/support/seasonActions';
 import { getChapter } from '../src/content/chapters';
 import { getNightDate } from '../src/domain/season';
 import { openApp, pressButton, testFlow, waitForText } from './support/flow';
@@ -7,27 +8,11 @@ import { openApp, pressButton, testFlow, waitForText } from './support/flow';
 const MISSED_NIGHT = 5;
 const BURNED_NIGHT = 2;
 
-async function finishOnboarding(page) {
-  await openApp(page, '/', { now: '2026-12-20T10:00' });
-  await pressButton(page, 'Weiter');
-  await pressButton(page, 'Weiter');
-  await pressButton(page, 'Beginnen');
-}
-
 async function sealWishes(page) {
   await pressButton(page, 'Wünsche schreiben');
-  for (let number = 1; number <= 13; number += 1) {
-    await page.getByLabel(`Wunsch ${number}`, { exact: true }).fill(`Geheimnis ${number}`);
-  }
-  await pressButton(page, 'Wünsche versiegeln');
+  await submitWishes(page, (number) => `Geheimnis ${number}`);
   await pressButton(page, 'Versiegeln');
   await pressButton(page, 'Fertig');
-}
-
-async function burnSlip(page) {
-  await pressButton(page, 'Lieber verbrennen');
-  await page.getByRole('checkbox', { name: 'Ich habe die Hinweise gelesen' }).click();
-  await pressButton(page, 'Verbrennen');
 }
 
 async function tearSlip(page) {
@@ -35,7 +20,7 @@ async function tearSlip(page) {
   await page.mouse.up();
 }
 
-async function spendEvening(page, night) {
+async function completeNight(page, night) {
   const date = getNightDate({ year: 2027, startDay: 24 }, night);
   await openApp(page, '/', { now: `${date}T18:05`, unlocked: '1' });
   await pressButton(page, 'Nacht beginnen');
@@ -63,12 +48,13 @@ function readStorage(page) {
 }
 
 testFlow('a whole season runs from onboarding to the thirteenth wish', async (page) => {
+  await openApp(page, '/', { now: '2026-12-20T10:00' });
   await finishOnboarding(page);
   await sealWishes(page);
   assert.doesNotMatch(await readStorage(page), /Geheimnis/);
 
   for (let night = 1; night <= 12; night += 1) {
-    if (night !== MISSED_NIGHT) await spendEvening(page, night);
+    if (night !== MISSED_NIGHT) await completeNight(page, night);
   }
   await catchUpMissedNight(page);
 

@@ -1,3 +1,5 @@
+import { pressButton } from '../support/preview';
+import { finishOnboarding } from '../support/seasonActions';
 import type { Shot } from '../support/shot';
 
 const free = { scenario: 'midSeason', now: '2026-12-26T19:04' } as const;
@@ -17,6 +19,16 @@ export const SHOTS: Shot[] = [
     name: 'nights-grid-free',
     route: '/nights',
     options: { scenario: 'sealed', now: '2026-12-15T09:00' },
+  },
+  {
+    name: 'nights-grid-late-start',
+    route: '/',
+    options: { scenario: 'empty', now: '2026-12-24T19:00' },
+    async prepare(page) {
+      await finishOnboarding(page);
+      await page.getByRole('tab', { name: 'Nächte' }).click();
+      await page.getByText('Perchtennacht', { exact: true }).scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'night-early',
@@ -41,30 +53,30 @@ export const SHOTS: Shot[] = [
     name: 'night-ritual',
     route: '/nights/3',
     options: unlocked,
-    prepare: scrollToText('Ohne Bildschirm'),
+    prepare: (page) => pressButton(page, 'Zum Ritual'),
   },
   {
     name: 'night-answered',
     route: '/nights/2',
     options: unlocked,
-    prepare: scrollToText('Fragen'),
+    prepare: (page) => pressButton(page, 'Zu den Fragen'),
   },
   {
     name: 'night-paid',
     route: '/nights/3',
     options: free,
-    prepare: scrollToText('Mit der Freischaltung'),
+    prepare: (page) => pressButton(page, 'Zum Ritual'),
   },
   {
     name: 'night-disabled',
     route: '/nights/9',
     options: unlocked,
-    prepare: scrollToText('Aufgabe erledigt'),
+    prepare: scrollToText('Tagesaufgabe erledigt'),
   },
   {
     name: 'night-second-year',
     route: '/nights/5',
     options: { scenario: 'archive', now: '2027-01-03T19:00', unlocked: '1' },
-    prepare: scrollToText('Aufgabe erledigt'),
+    prepare: scrollToText('Tagesaufgabe erledigt'),
   },
 ];

@@ -13,6 +13,12 @@ export const SHOTS: Shot[] = [
     prepare: (page) => pressButton(page, 'Weiter'),
   },
   {
+    name: 'onboarding-start-begun',
+    route: '/',
+    options: { ...options, now: '2026-12-27T14:00' },
+    prepare: (page) => pressButton(page, 'Weiter'),
+  },
+  {
     name: 'onboarding-month',
     route: '/',
     options,

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
-import { dragSlip, pressButton, waitForText } from '../support/preview';
+import { dragSlip, openApp, pressButton, waitForText } from '../support/preview';
+import { burnSlip, submitWishes } from '../support/seasonActions';
 import type { Shot } from '../support/shot';
 
 const drafts = { scenario: 'drafts', now: '2026-12-15T09:12' } as const;
@@ -7,11 +8,12 @@ const evening = { scenario: 'midSeason', now: '2026-12-26T18:32' } as const;
 const unsealed = { ...evening, scenario: 'drafts' } as const;
 const release = '/nights/3/release';
 
-async function fillRemainingWishes(page: Page): Promise<void> {
-  for (let number = 9; number <= 13; number += 1) {
-    await page.getByLabel(`Wunsch ${number}`, { exact: true }).fill('Öfter ans Meer');
-  }
-  await pressButton(page, 'Wünsche versiegeln');
+const LONGEST_WISH = 'Ich wünsche mir mehr Zeit für lange Winterspaziergänge. '.repeat(5);
+
+async function tearByButton(page: Page): Promise<void> {
+  await pressButton(page, 'Zerreißen');
+  await waitForText(page, /^Losgelassen$/);
+  await page.waitForTimeout(500);
 }
 
 export const SHOTS: Shot[] = [
@@ -31,7 +33,12 @@ export const SHOTS: Shot[] = [
     options: drafts,
     prepare: (page) => pressButton(page, 'Anregungen'),
   },
-  { name: 'wishes-confirmation', route: '/wishes', options: drafts, prepare: fillRemainingWishes },
+  {
+    name: 'wishes-confirmation',
+    route: '/wishes',
+    options: drafts,
+    prepare: (page) => submitWishes(page, () => 'Öfter ans Meer'),
+  },
   { name: 'wishes-sealed', route: '/wishes', options: { ...drafts, scenario: 'sealed' } },
   { name: 'release-slip', route: release, options: evening },
   {
@@ -51,21 +58,21 @@ export const SHOTS: Shot[] = [
     route: release,
     options: evening,
     async prepare(page) {
-      await pressButton(page, 'Lieber verbrennen');
-      await page.getByRole('checkbox').click();
-      await pressButton(page, 'Verbrennen');
-      await page.waitForTimeout(700);
+      await burnSlip(page);
+      await page.waitForTimeout(1500);
     },
   },
   {
     name: 'release-done',
     route: release,
     options: evening,
-    async prepare(page) {
-      await pressButton(page, 'Zerreißen');
-      await waitForText(page, /^Losgelassen$/);
-      await page.waitForTimeout(500);
-    },
+    prepare: tearByButton,
+  },
+  {
+    name: 'release-catch-up',
+    route: release,
+    options: { ...evening, scenario: 'sealed' },
+    prepare: tearByButton,
   },
   { name: 'release-unsealed', route: release, options: unsealed },
   { name: 'release-not-yet', route: '/nights/5/release', options: evening },
@@ -75,6 +82,24 @@ export const SHOTS: Shot[] = [
     route: '/wishes/thirteenth',
     options: { scenario: 'reflection', now: '2027-01-07T09:00' },
     prepare: (page) => page.waitForTimeout(1200),
+  },
+  {
+    name: 'thirteenth-longest',
+    route: '/wishes',
+    options: drafts,
+    async prepare(page) {
+      await submitWishes(page, () => LONGEST_WISH);
+      await pressButton(page, 'Versiegeln');
+      await waitForText(page, /^Versiegelt$/);
+      await openApp(page, '/wishes/thirteenth', { now: '2027-01-07T09:00' });
+      await page.waitForTimeout(1200);
+    },
+  },
+  { name: 'thirteenth-unsealed', route: '/wishes/thirteenth', options: unsealed },
+  {
+    name: 'preparation-off-season',
+    route: '/preparation',
+    options: { scenario: 'reflection', now: '2027-06-10T09:00' },
   },
   {
     name: 'preparation-main-night',

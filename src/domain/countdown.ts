@@ -16,3 +16,12 @@ export function getCountdownParts(remainingMs: number): CountdownPart[] {
   const seconds = createPart(totalSeconds % 60, 'Sekunde', 'Sekunden');
   return days.count > 0 ? [days, hours, minutes] : [hours, minutes, seconds];
 }
+
+/** For screen readers. It leaves out the seconds, or they would never finish the sentence. */
+export function describeCountdown(parts: readonly CountdownPart[]): string {
+  const spokenParts = parts
+    .slice(0, 2)
+    .filter(({ count }) => count > 0)
+    .map(({ count, unit }) => `${count} ${unit}`);
+  return `Noch ${spokenParts.join(' und ') || 'weniger als eine Minute'}`;
+}

@@ -2,7 +2,7 @@ import { NIGHT_ORDINALS } from '../content/labels';
 import { MONTH_NAMES } from '../content/months';
 import type { MonthName, Source } from '../types/content';
 import { getItem } from './arrays';
-import { parseDate } from './calendar';
+import { parseDate, toDateString } from './calendar';
 
 const WEEKDAY_NAMES = [
   'Sonntag',
@@ -42,6 +42,11 @@ export function formatShortDay(date: string): string {
   const monthName = formatMonthOfDate(date);
   const shortName = monthName.length > 4 ? `${monthName.slice(0, 3)}.` : monthName;
   return `${getDayOfMonth(date)}. ${shortName}`;
+}
+
+/** "ab 18:00" on `date` itself, otherwise "ab 26. Dez." */
+export function formatOpening(date: string, now: Date): string {
+  return `ab ${date === toDateString(now) ? '18:00' : formatShortDay(date)}`;
 }
 
 /** "Samstag, 26. Dezember" */

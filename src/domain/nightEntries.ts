@@ -20,6 +20,10 @@ export function getNightEntry(cycle: Cycle, night: number): NightEntry {
   return cycle.nights[night] ?? EMPTY_ENTRY;
 }
 
+export function isNightClosed(cycle: Cycle, night: number): boolean {
+  return getNightEntry(cycle, night).closedAt !== null;
+}
+
 export function getAnswer(cycle: Cycle, night: number, questionId: string): string {
   return getNightEntry(cycle, night).answers[questionId]?.text ?? '';
 }
@@ -51,8 +55,7 @@ export function setAnswer(
 
 export function closeNight(cycle: Cycle, night: number, context: AccessContext): Cycle {
   const { now } = context;
-  const isClosed = getNightEntry(cycle, night).closedAt !== null;
-  if (isClosed || !getNightAccess(cycle, night, context).canAct) return cycle;
+  if (isNightClosed(cycle, night) || !getNightAccess(cycle, night, context).canAct) return cycle;
   const closedLate = now > getNightOpeningTime(cycle, night + 1);
   return patchEntry(cycle, night, { closedAt: now.toISOString(), closedLate }, now);
 }

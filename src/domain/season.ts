@@ -39,12 +39,17 @@ export function getNightDate(schedule: Schedule, night: number): string {
   return toDateString(getNightOpeningTime(schedule, night));
 }
 
-/** A night that holds an action stays open, so a clock that is set back locks nothing again. */
-export function isNightOpen(cycle: Cycle, night: number, now: Date): boolean {
+/** Whether a checkoff, answer, closing or release is stored for `night`. */
+export function hasNightAction(cycle: Cycle, night: number): boolean {
   const hasRelease =
     cycle.wishes.status === 'sealed' &&
     cycle.wishes.releases.some((release) => release.night === night);
-  return hasRelease || night in cycle.nights || now >= getNightOpeningTime(cycle, night);
+  return hasRelease || night in cycle.nights;
+}
+
+/** A night that holds an action stays open, so a clock that is set back locks nothing again. */
+export function isNightOpen(cycle: Cycle, night: number, now: Date): boolean {
+  return hasNightAction(cycle, night) || now >= getNightOpeningTime(cycle, night);
 }
 
 export function getCycleState(cycle: Cycle, now: Date): CycleState {

@@ -28,7 +28,7 @@ export function MoreScreen(): ReactElement {
         <ListRow
           icon="images-outline"
           label="Visionboard"
-          detail="Worte und Bilder für dein Jahr"
+          detail="Wörter und Fotos für dein Jahr"
           onPress={() => navigate('Board')}
         />
         <ListRow

@@ -36,7 +36,9 @@ function NightDetail({ cycle, night }: { cycle: Cycle; night: number }): ReactEl
     <View style={styles.screen}>
       <HeroHeader
         title={`${night} von ${NIGHT_COUNT}`}
-        right={<IconButton icon="share-outline" label="Karte teilen" onPress={handleShare} />}
+        right={
+          <IconButton icon="share-outline" label="Nacht als Bild teilen" onPress={handleShare} />
+        }
       />
       <NightPager
         cycle={cycle}

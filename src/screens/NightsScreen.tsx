@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PurchaseHint, Screen } from '../components/common';
 import { MainNightCard } from '../components/cycle/MainNightCard';
 import { NightTile } from '../components/night/NightTile';
+import { NextCycleCard } from '../components/review/NextCycleCard';
 import { formatDay, formatSeason } from '../domain/format';
 import { getUncoveredMainNightDate } from '../domain/nightFacts';
 import { NIGHT_NUMBERS } from '../domain/season';
@@ -26,7 +27,8 @@ export function NightsScreen(): ReactElement {
   const uncoveredPosition = cycle.startDay === 24 ? 'nach deiner letzten' : 'vor deiner ersten';
 
   return (
-    <Screen title={`Nächte ${formatSeason(cycle.year)}`} left={null}>
+    <Screen title={`Rauhnächte ${formatSeason(cycle.year)}`} left={null}>
+      <NextCycleCard />
       <View style={styles.grid}>
         {NIGHT_NUMBERS.map((night) => (
           <NightTile

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UnreadableDataNotice } from '../components/backup/UnreadableDataNotice';
 import { AppText, Button, Card, HeroScreen, HeroTitle, IconButton } from '../components/common';
 import { NightOneMonthChoice } from '../components/cycle/NightOneMonthChoice';
@@ -14,21 +14,33 @@ import { formatSeason } from '../domain/format';
 import { getDefaultStartDay, getSeasonYear } from '../domain/season';
 import { useBackButton } from '../hooks/useBackButton';
 import { useNow } from '../hooks/useNow';
+import type { CycleStoreState } from '../stores/cycleStore';
 import { spacing } from '../theme';
 import type { Cycle } from '../types/cycle';
 
 const STEP_TITLES = ['Zwölfnacht', 'Dein erster Abend', 'Dein erster Monat'];
+/** Below this window height, in points, the title moves into the header to leave room. */
+const COMPACT_HEIGHT = 700;
+
+/** Someone who has deleted the current cycle knows the stance already. */
+function getInitialStep({ cycles, hasRemovedCycle }: CycleStoreState): number {
+  return hasRemovedCycle || cycles.length > 0 ? 2 : 1;
+}
 
 export function OnboardingScreen(): ReactElement {
   const navigation = useNavigation();
   const { cycles } = useStores();
   const now = useNow();
-  // Someone who has deleted the current cycle knows the stance already.
-  const [initialStep] = useState(() => (cycles.getState().cycles.length > 0 ? 2 : 1));
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const [initialStep] = useState(() => getInitialStep(cycles.getState()));
   const [step, setStep] = useState(initialStep);
-  const [startDay, setStartDay] = useState(() => getDefaultStartDay(now));
+  const [chosenStartDay, setChosenStartDay] = useState<Cycle['startDay'] | null>(null);
   const [nightOneMonth, setNightOneMonth] = useState<Cycle['nightOneMonth']>('jan');
+  const startDay = chosenStartDay ?? getDefaultStartDay(now);
   const year = getSeasonYear(now);
+  const title = getItem(STEP_TITLES, step - 1);
+  const overline =
+    step === 1 ? 'Zwölf Nächte, dreizehn Wünsche' : `Rauhnächte ${formatSeason(year)}`;
   const isLastStep = step === STEP_TITLES.length;
 
   const handleBack = (): void => setStep(step - 1);
@@ -42,41 +54,27 @@ export function OnboardingScreen(): ReactElement {
   return (
     <HeroScreen
       key={step}
-      title=""
+      title={isCompact ? title : ''}
       left={
         step > 1 ? <IconButton icon="chevron-back" label="Zurück" onPress={handleBack} /> : null
       }
+      right={<StepDots step={step} stepCount={STEP_TITLES.length} />}
       image={SCENES.onboarding}
       hero={
-        <View style={styles.title}>
-          <HeroTitle
-            overline={
-              step === 1 ? 'Zwölf Nächte, dreizehn Wünsche' : `Rauhnächte ${formatSeason(year)}`
-            }
-            title={getItem(STEP_TITLES, step - 1)}
-          />
-        </View>
+        !isCompact && (
+          <View style={styles.title}>
+            <HeroTitle overline={overline} title={title} />
+          </View>
+        )
       }
-      footer={
-        <>
-          <StepDots step={step} stepCount={STEP_TITLES.length} />
-          <Button label={isLastStep ? 'Beginnen' : 'Weiter'} onPress={handleContinue} />
-          {step <= initialStep && (
-            <Button
-              label="Sicherung einspielen"
-              variant="plain"
-              onPress={() => navigation.navigate('Restore')}
-            />
-          )}
-        </>
-      }
+      footer={<Button label={isLastStep ? 'Beginnen' : 'Weiter'} onPress={handleContinue} />}
     >
       {step <= initialStep && <UnreadableDataNotice />}
       {step === 1 && <StanceCard />}
       {step === 2 && (
         <Card>
           <AppText>An welchem Abend beginnen deine zwölf Nächte?</AppText>
-          <StartDayChoice year={year} value={startDay} onChange={setStartDay} />
+          <StartDayChoice year={year} value={startDay} onChange={setChosenStartDay} />
         </Card>
       )}
       {step === 3 && (
@@ -90,11 +88,20 @@ export function OnboardingScreen(): ReactElement {
           </AppText>
         </Card>
       )}
+      {step <= initialStep && (
+        <Button
+          label="Sicherung einspielen"
+          variant="plain"
+          onPress={() => navigation.navigate('Restore')}
+          style={styles.restoreButton}
+        />
+      )}
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
   // Keeps the title clear of the scene's star and peaks.
-  title: { marginTop: -spacing.md, marginBottom: spacing.xl },
+  title: { marginTop: -spacing.md, marginBottom: spacing.md },
+  restoreButton: { marginVertical: -spacing.sm },
 });

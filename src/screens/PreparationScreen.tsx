@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { HeroScreen, HeroTitle, ListGroup } from '../components/common';
 import { MainNightRow } from '../components/cycle/MainNightRow';
 import { ChecklistCard } from '../components/preparation/ChecklistCard';
+import { OffSeasonCard } from '../components/preparation/OffSeasonCard';
 import { StartDayRow } from '../components/settings/StartDayRow';
 import { PaperRitual } from '../components/wishes/PaperRitual';
 import { WishesCard } from '../components/wishes/WishesCard';
@@ -24,6 +25,7 @@ export function PreparationScreen(): ReactElement {
       imageScheme={scheme}
       hero={<HeroTitle title="Vorbereitung" />}
     >
+      <OffSeasonCard cycle={cycle} />
       {cycle.wishes.status === 'draft' && !isSealingOpen(cycle, now) ? (
         <PaperRitual drafts={cycle.wishes.drafts} />
       ) : (

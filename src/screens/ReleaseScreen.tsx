@@ -29,7 +29,7 @@ export function ReleaseScreen(): ReactElement {
       <CeremonyScreen
         overline={formatNight(night)}
         title="Kein Wunsch ist versiegelt"
-        text="Versiegeln ging bis zur ersten Nacht. Mit Zetteln aus Papier kannst du trotzdem mitmachen. Wie das geht, steht in der Vorbereitung."
+        text="Die Zeit zum Versiegeln endete mit der ersten Nacht. Mit Zetteln aus Papier kannst du trotzdem mitmachen. Wie das geht, steht in der Vorbereitung."
         actions={
           <Button label="Zur Vorbereitung" onPress={() => navigation.navigate('Preparation')} />
         }
@@ -42,7 +42,7 @@ export function ReleaseScreen(): ReactElement {
     <CeremonyScreen
       overline={formatNight(night)}
       title="Noch ist es zu früh"
-      text={`Diesen Wunsch kannst du am ${formatDay(getNightDate(cycle, night))} ab 18:00 loslassen.`}
+      text={`Diesen Wunsch kannst du ab dem ${formatDay(getNightDate(cycle, night))}, 18:00, loslassen.`}
       actions={<Button label="Zurück" variant="secondary" onPress={() => navigation.goBack()} />}
     >
       <Slip width={slipWidth} hasSeal={cycle.wishes.status === 'sealed'} />

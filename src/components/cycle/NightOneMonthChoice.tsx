@@ -17,7 +17,7 @@ const OPTIONS: ChoiceOption<Cycle['nightOneMonth']>[] = [
     value: 'mar',
     label: 'März',
     description:
-      'Unser eigenes Angebot, angelehnt an das römische Jahr. Die zwölfte Nacht steht dann für den Februar danach.',
+      'Unsere eigene Idee, angelehnt an das römische Jahr. Die zwölfte Nacht steht dann für den Februar danach.',
   },
 ];
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/AppContext';
-import { getCountdownParts } from '../../domain/countdown';
+import { describeCountdown, getCountdownParts } from '../../domain/countdown';
 import { useClockTicks } from '../../hooks/useClockTicks';
 import { spacing } from '../../theme';
 import { AppText } from '../common';
@@ -16,15 +16,8 @@ export function Countdown({ target }: { target: Date }): ReactElement {
   useClockTicks(useIsFocused() ? SECOND_MS : null, (now) => setNowMs(now.getTime()));
 
   const parts = getCountdownParts(target.getTime() - nowMs);
-  // Seconds are left out, or a screen reader would never finish the sentence.
-  const spokenParts = parts.slice(0, 2).map(({ count, unit }) => `${count} ${unit}`);
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={`Noch ${spokenParts.join(' und ')}`}
-      style={styles.row}
-    >
+    <View accessible role="timer" aria-label={describeCountdown(parts)} style={styles.row}>
       {parts.map(({ count, unit }, index) => (
         <View key={index} style={styles.part}>
           <AppText variant="numeral" style={styles.digits}>

@@ -3,10 +3,14 @@ import type { ReactElement } from 'react';
 import { toDateString } from '../../domain/calendar';
 import { formatWeekdayAndDay } from '../../domain/format';
 import { useNow } from '../../hooks/useNow';
+import { UnreadableDataNotice } from '../backup/UnreadableDataNotice';
 import { type HeroContentProps, HeroScreen, IconButton } from '../common';
 
 /** The frame that every state of Home shares. */
-export function HomeLayout(props: Omit<HeroContentProps, 'footerHeight'>): ReactElement {
+export function HomeLayout({
+  children,
+  ...heroProps
+}: Omit<HeroContentProps, 'footerHeight'>): ReactElement {
   const navigation = useNavigation();
   return (
     <HeroScreen
@@ -19,7 +23,10 @@ export function HomeLayout(props: Omit<HeroContentProps, 'footerHeight'>): React
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      {...props}
-    />
+      {...heroProps}
+    >
+      <UnreadableDataNotice />
+      {children}
+    </HeroScreen>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { toDateString } from '../../domain/calendar';
 import { useNow } from '../../hooks/useNow';
 import { BackupOfferCard } from '../backup/BackupOfferCard';
-import { UnreadableDataNotice } from '../backup/UnreadableDataNotice';
 import { MainNightCard } from '../cycle/MainNightCard';
 import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
 
@@ -10,8 +9,7 @@ import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
 export function HomeNotices(): ReactElement {
   return (
     <>
-      <UnreadableDataNotice />
-      <MainNightCard date={toDateString(useNow())} detail="Heute ist eine der vier Hauptnächte" />
+      <MainNightCard date={toDateString(useNow())} detail="Heute ist eine Hauptnacht" />
       <ReminderOfferCard />
       <BackupOfferCard />
     </>

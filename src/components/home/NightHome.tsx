@@ -6,11 +6,13 @@ import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
 import { DreamPromptCard } from '../journal/DreamPromptCard';
 import { NightHeroTitle } from '../night/NightHeroTitle';
+import { CurrentMonthCard } from '../review/CurrentMonthCard';
 import { WishesCard } from '../wishes/WishesCard';
+import { CurrentTaskCard } from './CurrentTaskCard';
+import { EarlierNightLinks } from './EarlierNightLinks';
 import { HomeLayout } from './HomeLayout';
 import { HomeNotices } from './HomeNotices';
 import { MoonCard } from './MoonCard';
-import { RunningNightCards } from './RunningNightCards';
 import { TonightCard } from './TonightCard';
 
 export function NightHome({ cycle, night }: { cycle: Cycle; night: number }): ReactElement {
@@ -23,9 +25,11 @@ export function NightHome({ cycle, night }: { cycle: Cycle; night: number }): Re
       <DreamPromptCard />
       <TonightCard cycle={cycle} night={night} access={access} />
       <WishesCard cycle={cycle} />
-      <RunningNightCards cycle={cycle} />
+      <EarlierNightLinks cycle={cycle} featuredNight={night} />
+      <CurrentTaskCard cycle={cycle} />
       <HomeNotices />
       <MoonCard date={getNightDate(cycle, night)} caption="Der Mond in dieser Nacht" />
+      <CurrentMonthCard />
     </HomeLayout>
   );
 }

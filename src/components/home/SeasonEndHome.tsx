@@ -5,6 +5,7 @@ import { getSeasonEnd } from '../../domain/season';
 import { useNow } from '../../hooks/useNow';
 import type { Cycle } from '../../types/cycle';
 import { Card, CardCaption, HeroTitle, ListGroup } from '../common';
+import { CurrentMonthCard } from '../review/CurrentMonthCard';
 import { WishesCard } from '../wishes/WishesCard';
 import { Countdown } from './Countdown';
 import { HomeLayout } from './HomeLayout';
@@ -33,6 +34,7 @@ export function SeasonEndHome({ cycle }: { cycle: Cycle }): ReactElement {
       <ListGroup>
         <ReviewRow />
       </ListGroup>
+      <CurrentMonthCard />
       <MoonCard date={today} />
     </HomeLayout>
   );

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getChapter } from '../../content/chapters';
-import { formatNight } from '../../domain/format';
-import { getNightEntry } from '../../domain/nightEntries';
-import { getNightOpeningTime } from '../../domain/season';
+import { toDateString } from '../../domain/calendar';
+import { formatDay, formatNight } from '../../domain/format';
+import { isNightClosed } from '../../domain/nightEntries';
+import { getNightDate, getNightOpeningTime, hasNightAction } from '../../domain/season';
+import { useNow } from '../../hooks/useNow';
 import { AppText, Button, Card, CardCaption } from '../common';
 import type { NightSectionProps } from '../night/nightProps';
 import { ThemeSummary } from '../night/ThemeSummary';
@@ -12,12 +14,15 @@ import { Countdown } from './Countdown';
 /** The featured night before its opening, while it is open, and once it is closed. */
 export function TonightCard({ cycle, night, access }: NightSectionProps): ReactElement {
   const navigation = useNavigation();
+  const today = toDateString(useNow());
   const handleOpen = (): void => navigation.navigate('Night', { night });
 
   if (!access.isOpen) {
+    const date = getNightDate(cycle, night);
+    const opening = date === today ? 'um 18:00' : `am ${formatDay(date)}`;
     return (
       <Card>
-        <CardCaption icon="hourglass-outline" label="Die Nacht öffnet sich um 18:00" />
+        <CardCaption icon="hourglass-outline" label={`Die Nacht öffnet sich ${opening}`} />
         <Countdown target={getNightOpeningTime(cycle, night)} />
         <Button
           label={`${formatNight(night)} ${access.canReadStory ? 'lesen' : 'ansehen'}`}
@@ -26,7 +31,7 @@ export function TonightCard({ cycle, night, access }: NightSectionProps): ReactE
       </Card>
     );
   }
-  if (getNightEntry(cycle, night).closedAt !== null) {
+  if (isNightClosed(cycle, night)) {
     return (
       <Card>
         <CardCaption icon="checkmark-circle-outline" label="Diese Nacht ist abgeschlossen" />
@@ -42,7 +47,7 @@ export function TonightCard({ cycle, night, access }: NightSectionProps): ReactE
       <CardCaption icon="moon-outline" label="Die Nacht ist offen" />
       <ThemeSummary night={night} />
       <Button
-        label={night in cycle.nights ? 'Nacht fortsetzen' : 'Nacht beginnen'}
+        label={hasNightAction(cycle, night) ? 'Nacht fortsetzen' : 'Nacht beginnen'}
         onPress={handleOpen}
       />
     </Card>

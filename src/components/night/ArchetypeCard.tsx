@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ARCHETYPE_STATEMENT } from '../../content/sources';
+import { ARCHETYPE_CREDIT } from '../../content/sources';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
 import type { Archetype } from '../../types/content';
@@ -36,7 +36,7 @@ export function ArchetypeCard({ archetype }: { archetype: Archetype }): ReactEle
         </AppText>
       </View>
       <AppText variant="small" color="textSecondary">
-        {ARCHETYPE_STATEMENT}
+        {ARCHETYPE_CREDIT}
       </AppText>
     </Card>
   );

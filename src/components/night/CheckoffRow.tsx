@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Checkoff, getNightEntry } from '../../domain/nightEntries';
 import { useCycleActions } from '../../hooks/useCycles';
+import { useOpeningLabel } from '../../hooks/useOpeningLabel';
 import { spacing } from '../../theme';
 import { Badge, CheckRow } from '../common';
 import type { NightSectionProps } from './nightProps';
 
 const CHECKOFF_LABELS: Record<Checkoff, string> = {
   ritualDone: 'Ritual gemacht',
-  taskDone: 'Aufgabe erledigt',
+  taskDone: 'Tagesaufgabe erledigt',
 };
 
 export function CheckoffRow({
@@ -18,6 +19,7 @@ export function CheckoffRow({
   checkoff,
 }: NightSectionProps & { checkoff: Checkoff }): ReactElement {
   const actions = useCycleActions(cycle.year);
+  const openingLabel = useOpeningLabel(cycle, night);
   return (
     <View style={styles.row}>
       <CheckRow
@@ -26,7 +28,7 @@ export function CheckoffRow({
         onChange={(isDone) => actions.setCheckoff(night, checkoff, isDone)}
         disabled={!access.canWrite}
       />
-      {!access.isOpen && <Badge icon="time-outline" label="ab 18:00" tone="neutral" />}
+      {openingLabel && <Badge icon="time-outline" label={openingLabel} tone="neutral" />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { type IconName, ListGroup, ListRow } from '../common';
 
 export function LockedChapterCard({ night }: { night: number }): ReactElement {
   const navigation = useNavigation();
-  const { ritual, questions, theme } = getChapter(night);
+  const { ritual, theme } = getChapter(night);
   const sections: { icon: IconName; label: string; detail: string }[] = [
     {
       icon: 'flame-outline',
@@ -16,7 +16,7 @@ export function LockedChapterCard({ night }: { night: number }): ReactElement {
     {
       icon: 'create-outline',
       label: 'Fragen',
-      detail: `${questions.length} Fragen zum Thema ${theme}`,
+      detail: `Zum Thema „${theme}“`,
     },
   ];
   return (

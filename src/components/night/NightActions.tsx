@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { getNightAccess } from '../../domain/access';
 import { formatDay } from '../../domain/format';
 import { getNightEntry } from '../../domain/nightEntries';
@@ -17,7 +18,7 @@ function DoneLabel({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.done}>
       <Icon name="checkmark-circle" color="primary" />
-      <AppText variant="label" color="primary" aria-live="polite" style={styles.doneText}>
+      <AppText variant="label" color="primary" style={styles.doneText}>
         {text}
       </AppText>
     </View>
@@ -34,7 +35,12 @@ export function NightActions({ cycle, night }: { cycle: Cycle; night: number }):
   const { closedAt, closedLate } = getNightEntry(cycle, night);
 
   const handleClose = (): void => {
-    if (actions.closeNight(night)) playHaptic('success');
+    if (!actions.closeNight(night)) return;
+    playHaptic('success');
+    Toast.show({
+      type: 'success',
+      text1: 'Die Nacht ist abgeschlossen. Du kannst später noch etwas ergänzen.',
+    });
   };
 
   return (

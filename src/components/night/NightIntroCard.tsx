@@ -4,9 +4,19 @@ import { formatDay, formatSeason, formatWeekdayAndDay } from '../../domain/forma
 import { getNightFacts } from '../../domain/nightFacts';
 import { AppText, Card, Notice } from '../common';
 import type { NightSectionProps } from './nightProps';
+import { type NightSection, SectionLinks } from './SectionLinks';
 import { ThemeSummary } from './ThemeSummary';
 
-export function NightIntroCard({ cycle, night, access }: NightSectionProps): ReactElement {
+interface NightIntroCardProps extends NightSectionProps {
+  onSelectSection: (section: NightSection) => void;
+}
+
+export function NightIntroCard({
+  cycle,
+  night,
+  access,
+  onSelectSection,
+}: NightIntroCardProps): ReactElement {
   const { date, moonPhase } = getNightFacts(cycle, night);
   return (
     <Card>
@@ -17,7 +27,7 @@ export function NightIntroCard({ cycle, night, access }: NightSectionProps): Rea
       {!access.canReadStory && (
         <Notice
           icon="time-outline"
-          text={`Geschichte, Überlieferung und Archetyp kannst du am ${formatDay(date)} ab 18:00 lesen.`}
+          text={`Geschichte, Überlieferung und Archetyp liest du ab dem ${formatDay(date)}, 18:00. Mit der Freischaltung schon jetzt.`}
         />
       )}
       {cycle.archivedAt !== null && (
@@ -26,6 +36,7 @@ export function NightIntroCard({ cycle, night, access }: NightSectionProps): Rea
           text={`Aus deinen Rauhnächten ${formatSeason(cycle.year)}. Im Archiv lässt sich nichts mehr ändern.`}
         />
       )}
+      <SectionLinks hasStory={access.canReadStory} onSelect={onSelectSection} />
     </Card>
   );
 }

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NIGHT_COUNT } from '../../constants/limits';
 import { getNightImages } from '../../content/images';
 import { getNightAccess } from '../../domain/access';
 import { formatNight } from '../../domain/format';
 import { getNightFacts } from '../../domain/nightFacts';
 import { useAccessContext } from '../../hooks/useAccessContext';
+import { useOpeningLabel } from '../../hooks/useOpeningLabel';
+import { useScrollTargets } from '../../hooks/useScrollTargets';
+import { sizes, spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { Button, ButtonRow, DeferredChildren, HeroContent } from '../common';
 import { MainNightCard } from '../cycle/MainNightCard';
@@ -16,6 +21,7 @@ import { NightIntroCard } from './NightIntroCard';
 import { NightSheetRow } from './NightSheetRow';
 import { QuestionsCard } from './QuestionsCard';
 import { RitualCard } from './RitualCard';
+import type { NightSection } from './SectionLinks';
 import { TaskCard } from './TaskCard';
 import { TransitionCard } from './TransitionCard';
 
@@ -27,30 +33,53 @@ interface NightPageProps {
 
 export function NightPage({ cycle, night, onSelectNight }: NightPageProps): ReactElement {
   const access = getNightAccess(cycle, night, useAccessContext());
+  const openingLabel = useOpeningLabel(cycle, night);
+  const headerBottom = useSafeAreaInsets().top + sizes.headerHeight;
+  const { scrollRef, recordTarget, scrollToTarget } = useScrollTargets<NightSection>(
+    headerBottom + spacing.md,
+  );
   const { date, month } = getNightFacts(cycle, night);
-  const section = { cycle, night, access };
+  const sectionProps = { cycle, night, access };
   const neighbours = [night - 1, night + 1].filter((other) => other >= 1 && other <= NIGHT_COUNT);
+
+  const handleLockedLayout = (event: LayoutChangeEvent): void => {
+    recordTarget('ritual', event);
+    recordTarget('questions', event);
+  };
+
   return (
     <HeroContent
+      scrollRef={scrollRef}
       image={getNightImages(night).scene}
       hero={<NightHeroTitle cycle={cycle} night={night} />}
     >
       <DeferredChildren initialCount={3}>
-        <NightIntroCard {...section} />
+        <NightIntroCard {...sectionProps} onSelectSection={scrollToTarget} />
         <MainNightCard date={date} detail="Eine der vier Hauptnächte" />
-        {access.canReadStory && <ChapterReading night={night} month={month} />}
+        {access.canReadStory && (
+          <View onLayout={(event) => recordTarget('story', event)} style={styles.section}>
+            <ChapterReading night={night} month={month} />
+          </View>
+        )}
         {access.needsPurchase ? (
-          <LockedChapterCard night={night} />
+          <View onLayout={handleLockedLayout} style={styles.section}>
+            <LockedChapterCard night={night} />
+            <QuestionsCard {...sectionProps} />
+          </View>
         ) : (
           <>
-            <RitualCard {...section} />
-            <TaskCard {...section} />
+            <View onLayout={(event) => recordTarget('ritual', event)} style={styles.section}>
+              <RitualCard {...sectionProps} />
+              <TaskCard {...sectionProps} />
+            </View>
+            <View onLayout={(event) => recordTarget('questions', event)}>
+              <QuestionsCard {...sectionProps} />
+            </View>
           </>
         )}
-        <QuestionsCard {...section} />
-        {access.canReadStory && <TransitionCard cycle={cycle} disabled={!access.isOpen} />}
+        {access.canReadStory && <TransitionCard cycle={cycle} openingLabel={openingLabel} />}
         {access.isOpen && <NightJournalCard cycle={cycle} night={night} />}
-        {access.isOpen && <NightSheetRow {...section} />}
+        {access.isOpen && <NightSheetRow {...sectionProps} />}
         <ButtonRow>
           {neighbours.map((other) => (
             <Button
@@ -66,3 +95,7 @@ export function NightPage({ cycle, night, onSelectNight }: NightPageProps): Reac
     </HeroContent>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+});

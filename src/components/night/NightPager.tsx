@@ -71,7 +71,8 @@ export function NightPager({ cycle, night, onChange }: NightPagerProps): ReactEl
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={styles.pager}
       renderItem={({ item }) => (
-        <View aria-hidden={item !== night} style={{ width, height }}>
+        // Not collapsable, or a change of `aria-hidden` would re-attach the page's native views.
+        <View collapsable={false} aria-hidden={item !== night} style={{ width, height }}>
           <NightPage cycle={cycle} night={item} onSelectNight={selectNight} />
         </View>
       )}

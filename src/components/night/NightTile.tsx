@@ -11,6 +11,7 @@ import { getNightEntry } from '../../domain/nightEntries';
 import { getNightFacts } from '../../domain/nightFacts';
 import { getCycleState, getFeaturedNight } from '../../domain/season';
 import { useAccessContext } from '../../hooks/useAccessContext';
+import { useOpeningLabel } from '../../hooks/useOpeningLabel';
 import { darkColors, radii, spacing, textVariants } from '../../theme';
 import type { Cycle, NightEntry } from '../../types/cycle';
 import { AppText, Icon, Moon, Touchable } from '../common';
@@ -24,13 +25,13 @@ interface NightTileProps {
 }
 
 const HEIGHT_RATIO = 4 / 3;
-/** The tile width that the longest old month name needs per point of font size. */
-const WIDTH_PER_FONT_POINT = 7.4;
+/** The tile width that the longest title and the longest badge need per point of font size. */
+const WIDTH_PER_FONT_POINT = { title: 7.4, badge: 9.4 };
 const MAX_FONT_SCALE = 1.4;
 
-function describeProgress(entry: NightEntry, isOpen: boolean): string {
+function describeProgress(entry: NightEntry, openingLabel: string | undefined): string {
   if (entry.closedAt !== null) return entry.closedLate ? 'nachgeholt' : 'abgeschlossen';
-  return isOpen ? 'offen' : 'ab 18:00';
+  return openingLabel ?? 'offen';
 }
 
 export function NightTile({ cycle, night, width, onPress }: NightTileProps): ReactElement {
@@ -38,20 +39,22 @@ export function NightTile({ cycle, night, width, onPress }: NightTileProps): Rea
   const context = useAccessContext();
   const { date, monthName, moonPhase, mainNight } = getNightFacts(cycle, night);
   const { isOpen, needsPurchase } = getNightAccess(cycle, night, context);
+  const openingLabel = useOpeningLabel(cycle, night);
   const entry = getNightEntry(cycle, night);
   const isToday = date === toDateString(context.now);
   const isFeatured =
     getFeaturedNight(cycle, context.now) === night &&
     (isToday || getCycleState(cycle, context.now) === 'active');
-  const fontSize = Math.min(textVariants.tileTitle.fontSize, width / WIDTH_PER_FONT_POINT);
+  const titleSize = Math.min(textVariants.tileTitle.fontSize, width / WIDTH_PER_FONT_POINT.title);
+  const badgeSize = Math.min(textVariants.tiny.fontSize, width / WIDTH_PER_FONT_POINT.badge);
   const label = [
     formatNight(night),
     monthName.oldName,
     formatDay(date),
     mainNight?.name,
     MOON_PHASE_LABELS[moonPhase],
-    describeProgress(entry, isOpen),
-    needsPurchase && 'Kapitel nicht freigeschaltet',
+    describeProgress(entry, openingLabel),
+    needsPurchase && 'Ritual und Fragen nicht freigeschaltet',
   ];
 
   return (
@@ -77,6 +80,8 @@ export function NightTile({ cycle, night, width, onPress }: NightTileProps): Rea
                 variant="tiny"
                 color="onPrimary"
                 numberOfLines={1}
+                adjustsFontSizeToFit
+                style={{ fontSize: badgeSize }}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {mainNight.name}
@@ -84,7 +89,11 @@ export function NightTile({ cycle, night, width, onPress }: NightTileProps): Rea
             </View>
           )}
         </View>
-        <AppText variant="tileTitle" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ fontSize }}>
+        <AppText
+          variant="tileTitle"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ fontSize: titleSize }}
+        >
           {monthName.oldName}
         </AppText>
         <View style={styles.row}>

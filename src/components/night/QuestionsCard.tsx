@@ -5,6 +5,7 @@ import { getChapter } from '../../content/chapters';
 import { getAnswer } from '../../domain/nightEntries';
 import { isBlank } from '../../domain/text';
 import { useCycleActions } from '../../hooks/useCycles';
+import { useOpeningLabel } from '../../hooks/useOpeningLabel';
 import { spacing } from '../../theme';
 import { AppText, AutosaveField, Card, CardCaption, OriginTag } from '../common';
 import { EarlierAnswers } from '../review/EarlierAnswers';
@@ -13,6 +14,7 @@ import type { NightSectionProps } from './nightProps';
 /** The user's own answers stay readable when the night is archived or not unlocked. */
 export function QuestionsCard({ cycle, night, access }: NightSectionProps): ReactElement | null {
   const actions = useCycleActions(cycle.year);
+  const openingLabel = useOpeningLabel(cycle, night);
   const isReadOnly = access.needsPurchase || cycle.archivedAt !== null;
   const questions = getChapter(night)
     .questions.map((question) => ({ ...question, answer: getAnswer(cycle, night, question.id) }))
@@ -27,12 +29,12 @@ export function QuestionsCard({ cycle, night, access }: NightSectionProps): Reac
           {isReadOnly ? (
             <>
               <AppText color="textSecondary">{text}</AppText>
-              <AppText variant="story">{isBlank(answer) ? 'Ohne Antwort' : answer}</AppText>
+              <AppText variant="story">{isBlank(answer) ? 'Hier steht nichts.' : answer}</AppText>
             </>
           ) : (
             <AutosaveField
               label={text}
-              placeholder={access.isOpen ? 'Deine Antwort' : 'ab 18:00'}
+              placeholder={openingLabel ?? 'Deine Antwort'}
               editable={access.canWrite}
               savedText={answer}
               onSave={(savedText) => void actions.setAnswer(night, id, savedText)}

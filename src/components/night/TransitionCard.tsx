@@ -9,11 +9,11 @@ import { AppText, AutosaveField, Card, CardCaption, PurchaseHint } from '../comm
 
 interface TransitionCardProps {
   cycle: Cycle;
-  /** Disables the field, inside a night that has not opened. */
-  disabled?: boolean;
+  /** Inside a night that has not opened: disables the field and says until when. */
+  openingLabel?: string;
 }
 
-export function TransitionCard({ cycle, disabled = false }: TransitionCardProps): ReactElement {
+export function TransitionCard({ cycle, openingLabel }: TransitionCardProps): ReactElement {
   const context = useAccessContext();
   const actions = useCycleActions(cycle.year);
   const text = cycle.transition?.text ?? '';
@@ -26,8 +26,8 @@ export function TransitionCard({ cycle, disabled = false }: TransitionCardProps)
         <AutosaveField
           label="Dein Übergang"
           hideLabel
-          placeholder={disabled ? 'ab 18:00' : 'Ein Text für alle zwölf Nächte. Er darf wachsen.'}
-          editable={!disabled}
+          placeholder={openingLabel ?? 'Ein Text für alle zwölf Nächte. Er darf wachsen.'}
+          editable={openingLabel === undefined}
           savedText={text}
           onSave={(savedText) => void actions.setTransition(savedText)}
           maxCharacters={MAX_TEXT_LENGTH}
@@ -36,7 +36,7 @@ export function TransitionCard({ cycle, disabled = false }: TransitionCardProps)
       )}
       {!isWritable && !isBlank(text) && <AppText variant="story">{text}</AppText>}
       {!isWritable && isBlank(text) && context.unlocked && (
-        <AppText color="textSecondary">In diesem Jahr hast du dazu nichts notiert.</AppText>
+        <AppText color="textSecondary">Hier steht nichts.</AppText>
       )}
       {!context.unlocked && (
         <PurchaseHint feature="transition" text="Dieses Feld gehört zur Freischaltung." />

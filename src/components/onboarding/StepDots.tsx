@@ -19,7 +19,7 @@ export function StepDots({ step, stepCount }: StepDotsProps): ReactElement {
           key={number}
           style={[
             styles.dot,
-            { backgroundColor: number === step ? colors.primary : colors.border },
+            { backgroundColor: number === step ? colors.primary : colors.outline },
             number === step && styles.activeDot,
           ]}
         />
@@ -31,9 +31,9 @@ export function StepDots({ step, stepCount }: StepDotsProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    justifyContent: 'center',
+    alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.sm,
+    paddingRight: spacing.lg,
   },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.full },
   activeDot: { width: spacing.xl },

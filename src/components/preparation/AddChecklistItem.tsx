@@ -31,9 +31,10 @@ export function AddChecklistItem({ onAdd }: { onAdd: (label: string) => void }):
           confirmLabel="Hinzufügen"
           onConfirm={handleAdd}
           onCancel={handleClose}
+          onDismiss={isBlank(label) ? handleClose : handleAdd}
         >
           <TextField
-            label="Neuer Punkt"
+            label="Was du bereitlegen möchtest"
             hideLabel
             placeholder="Zum Beispiel eine Wolldecke"
             value={label}

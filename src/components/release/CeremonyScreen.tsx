@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCENES } from '../../content/images';
 import { ThemeProvider } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { darkColors, spacing } from '../../theme';
 import { AppText, ScreenHeader, ScreenStatusBar, ScrollContent } from '../common';
 
@@ -32,6 +33,7 @@ export function CeremonyScreen({
   actions,
   children,
 }: CeremonyScreenProps): ReactElement {
+  useAnnouncement(title);
   return (
     <ThemeProvider scheme="dark">
       <View style={styles.screen}>
@@ -43,7 +45,7 @@ export function CeremonyScreen({
             <AppText variant="overline" color="accent" centered>
               {overline}
             </AppText>
-            <AppText variant="title" role="heading" aria-live="polite" centered>
+            <AppText variant="title" role="heading" centered>
               {title}
             </AppText>
             <AppText color="textSecondary" centered>

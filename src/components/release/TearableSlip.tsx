@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
+  interpolate,
   type SharedValue,
   useAnimatedStyle,
   useSharedValue,
@@ -11,9 +12,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createSequence } from '../../domain/arrays';
 import { useHaptics } from '../../hooks/useHaptics';
+import { getScatter } from './scatter';
 import { getSlipHeight, Slip } from './Slip';
-import { Sparks } from './Sparks';
+import { SLIP_HEIGHT, SLIP_WIDTH } from './slipGeometry';
+import { type SparkOrigin, Sparks } from './Sparks';
 
 interface TearableSlipProps {
   width: number;
@@ -30,13 +34,21 @@ interface SlipHalfProps {
 }
 
 const FINISH_DURATION_MS = 450;
-const DRIFT_DURATION_MS = 1900;
+const DRIFT_DURATION_MS = 2400;
 export const TEAR_DURATION_MS = FINISH_DURATION_MS + DRIFT_DURATION_MS;
 
 /** Letting go beyond this share of the slip's height tears it through. */
 const COMMIT_THRESHOLD = 0.7;
 const HAPTIC_STEP_COUNT = 10;
 const MAX_TEAR_DEGREES = 8;
+const SPRING_BACK = { damping: 20, stiffness: 200, mass: 1, overshootClamping: true };
+
+/** The sparks rise from the gap between the halves. */
+const SPARK_ORIGINS: SparkOrigin[] = createSequence(24).map((number) => ({
+  x: SLIP_WIDTH * (0.42 + 0.16 * getScatter(number, 'x')),
+  y: SLIP_HEIGHT * getScatter(number, 'y'),
+  startProgress: 0.4 * getScatter(number, 'size'),
+}));
 
 function SlipHalf({ width, part, tear, drift }: SlipHalfProps): ReactElement {
   const direction = part === 'left' ? -1 : 1;
@@ -44,13 +56,15 @@ function SlipHalf({ width, part, tear, drift }: SlipHalfProps): ReactElement {
   const style = useAnimatedStyle(() => {
     // Both halves turn about the tip of the tear, so the paper parts only above the finger.
     const tipOffset = (tear.get() - 0.5) * height;
-    const degrees = Math.sqrt(Math.max(tear.get(), 0)) * MAX_TEAR_DEGREES + drift.get() * 22;
+    const distance = Math.sin((drift.get() * Math.PI) / 2);
+    const degrees = Math.sqrt(Math.max(tear.get(), 0)) * MAX_TEAR_DEGREES + distance * 16;
     return {
-      opacity: 1 - drift.get(),
+      opacity: interpolate(drift.get(), [0.2, 0.8], [1, 0], 'clamp'),
       transform: [
-        { translateX: direction * drift.get() * width * 0.2 },
-        { translateY: tipOffset - drift.get() * height * 0.6 },
+        { translateX: direction * distance * width * 0.1 },
+        { translateY: tipOffset - distance * height * (0.45 + 0.1 * direction) },
         { rotate: `${direction * degrees}deg` },
+        { scale: 1 - 0.35 * distance },
         { translateY: -tipOffset },
       ],
     };
@@ -77,7 +91,7 @@ export function TearableSlip({ width, isReleased, onTear }: TearableSlipProps): 
     drift.set(
       withDelay(
         FINISH_DURATION_MS,
-        withTiming(1, { duration: DRIFT_DURATION_MS, easing: Easing.out(Easing.quad) }),
+        withTiming(1, { duration: DRIFT_DURATION_MS, easing: Easing.linear }),
       ),
     );
   }, [isReleased, tear, drift]);
@@ -96,10 +110,7 @@ export function TearableSlip({ width, isReleased, onTear }: TearableSlipProps): 
         })
         .onEnd((_, hasEndedNormally) => {
           if (hasEndedNormally && tear.get() >= COMMIT_THRESHOLD) scheduleOnRN(onTear);
-          else
-            tear.set(
-              withSpring(0, { damping: 20, stiffness: 200, mass: 1, overshootClamping: true }),
-            );
+          else tear.set(withSpring(0, SPRING_BACK));
         }),
     [isReleased, height, tear, playHaptic, onTear],
   );
@@ -112,7 +123,12 @@ export function TearableSlip({ width, isReleased, onTear }: TearableSlipProps): 
         <Animated.View style={wholeStyle}>
           <Slip width={width} />
         </Animated.View>
-        <Sparks progress={drift} spread={width / 3} />
+        <Sparks
+          origins={SPARK_ORIGINS}
+          progress={drift}
+          lifetime={0.6}
+          scale={width / SLIP_WIDTH}
+        />
       </View>
     </GestureDetector>
   );

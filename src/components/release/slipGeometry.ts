@@ -43,15 +43,17 @@ export const SLIP_PATHS = {
 export type SlipPart = keyof typeof SLIP_PATHS;
 
 /** The scorched band is centred on the line where the paper ends. */
-export const SCORCH_HEIGHT = 64;
+export const SCORCH_HEIGHT = 120;
+/** Wider than the slip, because the band crosses it at an angle. */
+export const SCORCH_WIDTH = 1.9 * SLIP_WIDTH;
 
-const SCORCH_POINTS = createPoints(70, (step, fraction) => ({
-  x: SLIP_WIDTH * fraction,
-  y: SCORCH_HEIGHT / 2 + 12 + 10 * getRaggedOffset(step),
+const SCORCH_POINTS = createPoints(130, (step, fraction) => ({
+  x: SCORCH_WIDTH * fraction,
+  y: SCORCH_HEIGHT / 2 + 15 + 7 * getRaggedOffset(step) + 6 * Math.sin(step * 0.17),
 }));
 
 export const SCORCH_EDGE_PATH = `M${SCORCH_POINTS}`;
-export const SCORCH_PATH = `M0 0L${SCORCH_POINTS}L${SLIP_WIDTH} 0Z`;
+export const SCORCH_PATH = `M0 0L${SCORCH_POINTS}L${SCORCH_WIDTH} 0Z`;
 
 /** An uneven blob of wax, centred on the origin. */
 export const SEAL_PATH = `M${createPoints(90, (_, fraction) => {

@@ -4,11 +4,24 @@ import { isBlank } from '../../domain/text';
 import type { Note } from '../../types/record';
 import { AppText, Card, CardCaption, NumberedList, OriginTag } from '../common';
 
-/** What remains for someone who did not seal before night 1. */
+const DEADLINE_TEXT = 'Die Zeit zum Versiegeln ist vorbei.';
+
+/** What remains for someone who did not seal before night 1: the drafts, and paper slips. */
 export function PaperRitual({ drafts }: { drafts: readonly Note[] }): ReactElement {
   const draftTexts = drafts.map(({ text }) => text).filter((text) => !isBlank(text));
+  const hasDrafts = draftTexts.length > 0;
   return (
     <>
+      {hasDrafts && (
+        <Card>
+          <CardCaption icon="create-outline" label="Deine Entwürfe" />
+          <AppText variant="story">
+            {DEADLINE_TEXT} Deine Entwürfe sind gespeichert und stehen in den nächsten Rauhnächten
+            wieder bereit.
+          </AppText>
+          <NumberedList items={draftTexts} />
+        </Card>
+      )}
       <Card>
         <CardCaption
           icon="mail-open-outline"
@@ -16,20 +29,11 @@ export function PaperRitual({ drafts }: { drafts: readonly Note[] }): ReactEleme
           accessory={<OriginTag origin="modern" />}
         />
         <AppText variant="story">
-          Die Zeit zum Versiegeln ist vorbei. Alles andere in den Nächten steht dir offen, und die
-          Wünsche gehen auch mit Zetteln:
+          {!hasDrafts && `${DEADLINE_TEXT} `}
+          Die Nächte stehen dir trotzdem offen, und deine Wünsche kannst du auf Zettel schreiben:
         </AppText>
         <NumberedList items={PAPER_RITUAL_STEPS} />
       </Card>
-      {draftTexts.length > 0 && (
-        <Card>
-          <CardCaption icon="create-outline" label="Deine Entwürfe" />
-          <NumberedList items={draftTexts} />
-          <AppText variant="caption" color="textSecondary">
-            Sie warten in den nächsten Rauhnächten wieder auf dich.
-          </AppText>
-        </Card>
-      )}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
   type SharedValue,
   useAnimatedStyle,
   useSharedValue,
+  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -18,28 +19,36 @@ import { WaxSeal } from '../release/WaxSeal';
 
 interface SlipStackProps {
   width: number;
-  /** Gathers the slips and presses the seal onto them. */
+  /** Stacks the slips one by one and presses the seal onto them. */
   playsSealing: boolean;
 }
 
-const SEALING_DURATION_MS = 2200;
-/** The share of the animation in which the slips gather; the seal follows. */
-const GATHER_SHARE = 0.65;
-const SLIP_ANGLES = [-9, 7, -5, 3, 0];
-
-function StackedSlip(props: {
+interface StackedSlipProps {
   width: number;
+  index: number;
   degrees: number;
   progress: SharedValue<number>;
-}): ReactElement {
-  const { width, degrees, progress } = props;
+}
+
+const SEALING_DURATION_MS = 2600;
+const SLIP_ANGLES = [-9, 7, -5, 3, 0];
+/** Shares of the animation: between two slips, for one slip's flight, and before the seal. */
+const SLIP_INTERVAL = 0.11;
+const FLIGHT_SHARE = 0.34;
+const SEAL_START = 0.78;
+
+function StackedSlip({ width, index, degrees, progress }: StackedSlipProps): ReactElement {
+  const direction = index % 2 === 0 ? -1 : 1;
+  const start = index * SLIP_INTERVAL;
   const style = useAnimatedStyle(() => {
-    const distance = interpolate(progress.get(), [0, GATHER_SHARE], [1, 0], 'clamp') ** 2;
+    const flight = interpolate(progress.get(), [start, start + FLIGHT_SHARE], [0, 1], 'clamp');
+    const distance = (1 - flight) ** 3;
     return {
-      opacity: 1 - distance,
+      opacity: Math.min(5 * flight, 1),
       transform: [
-        { translateX: degrees * 14 * distance },
-        { rotate: `${degrees * (1 + 4 * distance)}deg` },
+        { translateX: direction * distance * width },
+        { translateY: (distance * width) / 5 },
+        { rotate: `${degrees + direction * distance * 24}deg` },
       ],
     };
   });
@@ -53,33 +62,44 @@ function StackedSlip(props: {
 export function SlipStack({ width, playsSealing }: SlipStackProps): ReactElement {
   const playHaptic = useHaptics();
   const progress = useSharedValue(playsSealing ? 0 : 1);
+  const stackScale = useSharedValue(1);
   const height = getSlipHeight(width);
 
   useEffect(() => {
     if (!playsSealing) return;
     progress.set(
       withTiming(1, { duration: SEALING_DURATION_MS, easing: Easing.linear }, (hasFinished) => {
-        if (hasFinished) scheduleOnRN(playHaptic, 'heavy');
+        if (!hasFinished) return;
+        scheduleOnRN(playHaptic, 'heavy');
+        stackScale.set(
+          withSequence(withTiming(0.96, { duration: 90 }), withTiming(1, { duration: 450 })),
+        );
       }),
     );
-  }, [playsSealing, progress, playHaptic]);
+  }, [playsSealing, progress, stackScale, playHaptic]);
 
+  const stackStyle = useAnimatedStyle(() => ({ transform: [{ scale: stackScale.get() }] }));
   const sealStyle = useAnimatedStyle(() => {
-    const pressure = interpolate(progress.get(), [GATHER_SHARE, 1], [0, 1], 'clamp') ** 2;
-    return { opacity: pressure, transform: [{ scale: 2.4 - 1.4 * pressure }] };
+    const descent = interpolate(progress.get(), [SEAL_START, 1], [0, 1], 'clamp');
+    return { opacity: Math.min(2.5 * descent, 1), transform: [{ scale: 1.9 - 0.9 * descent ** 3 }] };
   });
 
   return (
-    <View accessible role="img" aria-label="Versiegelte Zettel" style={{ width, height }}>
-      {SLIP_ANGLES.map((degrees) => (
-        <StackedSlip key={degrees} width={width} degrees={degrees} progress={progress} />
+    <Animated.View
+      accessible
+      role="img"
+      aria-label="Versiegelte Zettel"
+      style={[{ width, height }, stackStyle]}
+    >
+      {SLIP_ANGLES.map((degrees, index) => (
+        <StackedSlip key={degrees} width={width} index={index} degrees={degrees} progress={progress} />
       ))}
       <Animated.View style={sealStyle}>
         <Svg width={width} height={height} viewBox={`0 0 ${SLIP_WIDTH} ${SLIP_HEIGHT}`}>
           <WaxSeal />
         </Svg>
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 

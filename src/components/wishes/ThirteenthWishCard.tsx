@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { isBlank } from '../../domain/text';
 import { readThirteenthWish } from '../../domain/wishes';
 import type { Cycle } from '../../types/cycle';
 import { AppText, Button, Card, CardCaption } from '../common';
@@ -9,6 +10,7 @@ export function ThirteenthWishCard({ cycle }: { cycle: Cycle }): ReactElement | 
   const navigation = useNavigation();
   if (cycle.wishes.status !== 'sealed') return null;
   const wish = readThirteenthWish(cycle);
+  const noteLabel = isBlank(wish?.note ?? '') ? 'Notiz schreiben' : 'Zu deiner Notiz';
   return (
     <Card>
       <CardCaption icon="sparkles-outline" label="Der dreizehnte Wunsch" />
@@ -16,7 +18,7 @@ export function ThirteenthWishCard({ cycle }: { cycle: Cycle }): ReactElement | 
         {wish?.text ?? 'Einer ist bei dir geblieben.'}
       </AppText>
       <Button
-        label={wish ? 'Zu deiner Notiz' : 'Dreizehnten Wunsch öffnen'}
+        label={wish ? noteLabel : 'Dreizehnten Wunsch öffnen'}
         variant={wish ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('ThirteenthWish')}
       />

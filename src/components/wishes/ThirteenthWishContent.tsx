@@ -3,20 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_TEXT_LENGTH } from '../../constants/limits';
 import { getSeasonEnd } from '../../domain/season';
 import { isBlank } from '../../domain/text';
-import { readThirteenthWish } from '../../domain/wishes';
+import { isSealingOpen, readThirteenthWish } from '../../domain/wishes';
 import { useCycleActions } from '../../hooks/useCycles';
-import { spacing } from '../../theme';
+import { useNow } from '../../hooks/useNow';
+import { shadows, spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
 import { AppText, AutosaveField, Card, CardCaption } from '../common';
 import { Countdown } from '../home/Countdown';
+import { Slip } from '../release/Slip';
 import { OpenedWish } from './OpenedWish';
-import { SlipStack } from './SlipStack';
 import { WishesCard } from './WishesCard';
 
 const SLIP_WIDTH = 190;
 
 export function ThirteenthWishContent({ cycle }: { cycle: Cycle }): ReactElement {
   const actions = useCycleActions(cycle.year);
+  const now = useNow();
   const wish = readThirteenthWish(cycle);
   const isArchived = cycle.archivedAt !== null;
 
@@ -26,7 +28,9 @@ export function ThirteenthWishContent({ cycle }: { cycle: Cycle }): ReactElement
         <Card>
           <CardCaption icon="mail-open-outline" label="Nicht versiegelt" />
           <AppText centered>
-            Einen dreizehnten Wunsch gibt es nur, wenn du vor der ersten Nacht dreizehn versiegelst.
+            {isSealingOpen(cycle, now)
+              ? 'Schreib dreizehn Wünsche auf und versiegle sie. Einen davon öffnest du am 7. Januar.'
+              : 'In diesen Rauhnächten ist kein Wunsch versiegelt. Hast du Zettel geschrieben, ist der übrige dein dreizehnter.'}
           </AppText>
         </Card>
         {!isArchived && <WishesCard cycle={cycle} />}
@@ -38,8 +42,8 @@ export function ThirteenthWishContent({ cycle }: { cycle: Cycle }): ReactElement
       <Card>
         <CardCaption icon="hourglass-outline" label="Versiegelt bis zum 7. Januar" />
         <Countdown target={getSeasonEnd(cycle.year)} />
-        <View style={styles.slip}>
-          <SlipStack width={SLIP_WIDTH} playsSealing={false} />
+        <View accessible role="img" aria-label="Ein versiegelter Zettel" style={styles.slip}>
+          <Slip width={SLIP_WIDTH} />
         </View>
         <AppText color="textSecondary" centered>
           Welcher Wunsch bleibt, steht seit dem Versiegeln fest. Um ihn kümmerst du dich selbst.
@@ -53,7 +57,7 @@ export function ThirteenthWishContent({ cycle }: { cycle: Cycle }): ReactElement
       <Card>
         <CardCaption icon="footsteps-outline" label="Dieser Wunsch liegt in deiner Hand" />
         {isArchived ? (
-          <AppText variant="story">{isBlank(wish.note) ? 'Ohne Notiz' : wish.note}</AppText>
+          <AppText variant="story">{isBlank(wish.note) ? 'Hier steht nichts.' : wish.note}</AppText>
         ) : (
           <AutosaveField
             label="Deine Notiz"
@@ -70,5 +74,10 @@ export function ThirteenthWishContent({ cycle }: { cycle: Cycle }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  slip: { alignItems: 'center', paddingVertical: spacing.xl },
+  slip: {
+    alignSelf: 'center',
+    marginVertical: spacing.md,
+    boxShadow: shadows.floating,
+    transform: [{ rotate: '-3deg' }],
+  },
 });

@@ -12,14 +12,15 @@ export function WishesCard({ cycle }: { cycle: Cycle }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   if (cycle.wishes.status === 'sealed') return <SealedWishesCard cycle={cycle} />;
-  if (isSealingOpen(cycle, now))
+  if (isSealingOpen(cycle, now)) {
     return <DraftWishesCard cycle={cycle} drafts={cycle.wishes.drafts} />;
+  }
   return (
     <ListGroup>
       <ListRow
         icon="mail-open-outline"
         label="Wünsche auf Papier"
-        detail="So geht es auch ohne Siegel"
+        detail="So machst du mit Zetteln mit"
         onPress={() => navigation.navigate('Preparation')}
       />
     </ListGroup>

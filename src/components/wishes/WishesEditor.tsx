@@ -7,6 +7,7 @@ import { formatDay } from '../../domain/format';
 import { getNightDate } from '../../domain/season';
 import { type DraftError, getDraftError } from '../../domain/wishes';
 import { useCycleActions } from '../../hooks/useCycles';
+import { useScrollTargets } from '../../hooks/useScrollTargets';
 import { selectCurrentCycle } from '../../stores/cycleStore';
 import { spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
@@ -22,7 +23,6 @@ import {
   Notice,
   OriginTag,
   Screen,
-  type ScrollContentRef,
 } from '../common';
 import { WishPromptsSheet } from './WishPromptsSheet';
 
@@ -32,7 +32,7 @@ interface WishesEditorProps {
 }
 
 const ERROR_TEXTS: Record<DraftError, string> = {
-  empty: 'Hier fehlt noch ein Wunsch. Versiegeln kannst du erst alle dreizehn.',
+  empty: 'Hier fehlt noch ein Wunsch. Zum Versiegeln brauchst du alle dreizehn.',
   tooLong: `Ein Wunsch hat höchstens ${MAX_WISH_LENGTH} Zeichen.`,
 };
 
@@ -42,9 +42,8 @@ const PROMPT_INDEX = 5;
 export function WishesEditor({ cycle, drafts }: WishesEditorProps): ReactElement {
   const stores = useStores();
   const actions = useCycleActions(cycle.year);
-  const scrollRef = useRef<ScrollContentRef>(null);
+  const { scrollRef, recordTarget, scrollToTarget } = useScrollTargets<number>(spacing.lg);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const fieldOffsets = useRef<number[]>([]);
   const [invalidIndex, setInvalidIndex] = useState(-1);
   const [overlay, setOverlay] = useState<'prompts' | 'confirmation' | null>(null);
 
@@ -63,11 +62,11 @@ export function WishesEditor({ cycle, drafts }: WishesEditorProps): ReactElement
       openOverlay('confirmation');
       return;
     }
-    scrollRef.current?.scrollTo({ y: (fieldOffsets.current[index] ?? 0) - spacing.lg });
+    scrollToTarget(index);
     inputs.current[index]?.focus();
   };
 
-  const focusNext = (index: number): void => {
+  const focusNextField = (index: number): void => {
     if (index + 1 < WISH_COUNT) inputs.current[index + 1]?.focus();
     else Keyboard.dismiss();
   };
@@ -100,10 +99,7 @@ export function WishesEditor({ cycle, drafts }: WishesEditorProps): ReactElement
                 action={{ label: 'Anregungen ansehen', onPress: () => openOverlay('prompts') }}
               />
             )}
-            <View
-              style={styles.field}
-              onLayout={(event) => void (fieldOffsets.current[index] = event.nativeEvent.layout.y)}
-            >
+            <View style={styles.field} onLayout={(event) => recordTarget(index, event)}>
               <AutosaveField
                 ref={(input) => void (inputs.current[index] = input)}
                 label={`Wunsch ${index + 1}`}
@@ -114,7 +110,7 @@ export function WishesEditor({ cycle, drafts }: WishesEditorProps): ReactElement
                 error={error ? ERROR_TEXTS[error] : undefined}
                 returnKeyType={index + 1 < WISH_COUNT ? 'next' : 'done'}
                 submitBehavior="submit"
-                onSubmitEditing={() => focusNext(index)}
+                onSubmitEditing={() => focusNextField(index)}
               />
             </View>
           </Fragment>
@@ -124,7 +120,7 @@ export function WishesEditor({ cycle, drafts }: WishesEditorProps): ReactElement
       {overlay === 'confirmation' && (
         <ConfirmDialog
           title="Alle dreizehn versiegeln?"
-          message={`Danach kannst du sie nicht mehr lesen oder ändern. Ab dem ${formatDay(getNightDate(cycle, 1))} lässt du jeden Abend einen los. Den letzten öffnest du am 7. Januar ${cycle.year}.`}
+          message={`Danach kannst du sie nicht mehr lesen oder ändern. Ab dem ${formatDay(getNightDate(cycle, 1))} lässt du jeden Abend einen los. Den dreizehnten öffnest du am 7. Januar ${cycle.year}.`}
           confirmLabel="Versiegeln"
           onConfirm={actions.sealWishes}
           onCancel={() => setOverlay(null)}

@@ -28,7 +28,7 @@ export const SHOTS: Shot[] = [
       await page.clock.install();
       await pressBuy(page);
       await page.clock.fastForward(BILLING_TIMEOUT_MS);
-      await waitForText(page, 'Erneut versuchen');
+      await waitForText(page, 'Noch einmal versuchen');
     },
   },
   ...(['pending', 'cancel', 'fail'] as const).map((billingOutcome) => ({
@@ -37,10 +37,12 @@ export const SHOTS: Shot[] = [
     options: { ...options, billingOutcome },
     prepare: pressBuy,
   })),
+  { name: 'purchase-price-loading', route, options: { ...options, priceOutcome: 'timeout' } },
+  { name: 'purchase-price-failed', route, options: { ...options, priceOutcome: 'fail' } },
   {
     name: 'purchase-off-season',
     route,
     options: { scenario: 'preparation', now: '2026-11-10T19:00' },
-    height: 1500,
+    height: 1400,
   },
 ];

@@ -13,16 +13,16 @@ interface FeatureOffer {
 export const FEATURE_OFFERS: Record<PaidFeature, FeatureOffer> = {
   nights: {
     title: 'Alle zwölf Nächte',
-    description: 'Elf weitere Abende, jeder mit eigenem Ritual, einer Aufgabe und Fragen an dich.',
+    description: 'Elf weitere Abende, jeder mit eigenem Ritual, einer Tagesaufgabe und Fragen.',
     benefitId: 'nights',
   },
   shareCard: {
     title: 'Jede Nacht als Bild',
     description: 'Landschaft, Monat und Satz jeder Nacht zum Verschicken. Nie mit deinem Text.',
-    benefitId: 'nights',
+    benefitId: 'keepsakes',
   },
   months: {
-    title: 'Zwölf Monatsseiten',
+    title: 'Monat für Monat',
     description: 'Jeder Monat zeigt dir wieder, was du in seiner Nacht geschrieben hast.',
     benefitId: 'months',
   },
@@ -44,15 +44,16 @@ export const FEATURE_OFFERS: Record<PaidFeature, FeatureOffer> = {
 };
 
 export const BENEFITS: readonly { id: BenefitId; title: string; text: string }[] = [
-  { id: 'nights', title: 'Nächte 2 bis 12', text: 'Ritual, Aufgabe, Fragen und Bild' },
-  { id: 'months', title: 'Zwölf Monatsseiten', text: 'Deine Worte kehren im Jahr zurück' },
+  { id: 'nights', title: 'Nächte 2 bis 12, vorab lesbar', text: 'Ritual, Tagesaufgabe und Fragen' },
+  { id: 'months', title: 'Zwölf Monatsseiten', text: 'Deine Worte kehren zurück' },
   { id: 'yearReview', title: 'Jahresrückblick', text: 'Mit dem Feld „Dein Übergang“' },
-  { id: 'keepsakes', title: 'PDF und Nachtblätter', text: 'Zum Drucken und Aufbewahren' },
+  { id: 'keepsakes', title: 'PDF, Nachtblätter und Bilder', text: 'Zum Drucken und Verschicken' },
 ];
 
 export const FREE_FEATURES = [
   'Die ganze erste Nacht',
+  'Geschichte und Archetyp jeder Nacht, ab ihrem Abend',
   'Wünsche versiegeln, loslassen und jede Nacht abschließen',
-  'Journal, Karten und Vision Board',
-  'Bibliothek, Rückblick und Widget',
+  'Journal, Karten und Visionboard',
+  'Bibliothek, Rückblick auf die Nächte und Widget',
 ] as const;

@@ -14,7 +14,16 @@ test.each(['', 'unknown', 'constructor'])('reads the feature "%s" as nights', (v
 test('names the chosen start evening during the preparation', () => {
   const note = getSeasonNote({ ...CYCLE, startDay: 25 }, new Date('2026-11-01T12:00'));
 
-  expect(note).toContain('ab dem 25. Dezember');
+  expect(note).toContain('ab dem 25. Dezember 2026');
+});
+
+test.each([
+  ['jan', 'Januar 2027'],
+  ['mar', 'März 2027'],
+] as const)('names the first month page for the mapping %s', (nightOneMonth, expectedMonth) => {
+  const note = getSeasonNote({ ...CYCLE, nightOneMonth }, new Date('2026-01-11T12:00'));
+
+  expect(note).toContain(`Monatsseiten beginnen im ${expectedMonth}`);
 });
 
 test('names the next season from 7 January', () => {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { BILLING_TIMEOUT_MS } from '../constants/billing';
 import { useServices } from '../contexts/AppContext';
 
-export type ProductPrice =
+type ProductPrice =
   { status: 'loading' } | { status: 'unavailable' } | { status: 'ready'; localizedPrice: string };
 
 export function useProductPrice(): { price: ProductPrice; reloadPrice: () => void } {

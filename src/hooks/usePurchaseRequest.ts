@@ -5,7 +5,7 @@ import { useStores } from '../contexts/AppContext';
 import type { PurchaseOutcome } from '../stores/purchaseActions';
 import { usePurchaseActions } from './usePurchaseActions';
 
-export type PurchaseRequestKind = 'buy' | 'restore';
+type PurchaseRequestKind = 'buy' | 'restore';
 
 export interface PurchaseRequest {
   runningKind: PurchaseRequestKind | null;
@@ -20,7 +20,7 @@ type OutcomeToasts = Partial<Record<PurchaseOutcome, ToastShowParams>>;
 const OUTCOME_TOASTS: Record<PurchaseRequestKind, OutcomeToasts> = {
   buy: {
     // Says nothing about a charge: on Android, a payment in a banking app can outlive the dialog.
-    cancelled: { type: 'info', text1: 'Kauf abgebrochen. Alles Kostenlose bleibt dir.' },
+    cancelled: { type: 'info', text1: 'Kauf abgebrochen.' },
     unavailable: {
       type: 'error',
       text1: 'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und versuch es noch einmal.',
@@ -30,7 +30,7 @@ const OUTCOME_TOASTS: Record<PurchaseRequestKind, OutcomeToasts> = {
     cancelled: { type: 'info', text1: 'Wiederherstellen abgebrochen. Alles bleibt, wie es ist.' },
     notOwned: {
       type: 'info',
-      text1: 'Wir haben keinen Kauf gefunden. Bist du im Store mit demselben Konto angemeldet?',
+      text1: 'Der Store kennt keinen Kauf. Bist du dort mit demselben Konto angemeldet?',
     },
     unavailable: {
       type: 'error',

@@ -29,12 +29,15 @@ export function PurchaseScreen(): ReactElement {
 
   return (
     <HeroScreen
-      title={isUnlocked ? 'Danke für deinen Kauf' : 'Einmal kaufen, kein Abo'}
+      title=""
       left="close"
       image={SCENES.purchase}
       hero={
         <View style={styles.hero}>
-          <HeroTitle title={isUnlocked ? 'Alles freigeschaltet' : title} />
+          <HeroTitle
+            title={isUnlocked ? 'Alles freigeschaltet' : title}
+            subtitle={isUnlocked ? 'Danke für deinen Kauf' : 'Einmal kaufen, kein Abo'}
+          />
         </View>
       }
       footer={
@@ -45,19 +48,22 @@ export function PurchaseScreen(): ReactElement {
         )
       }
     >
-      <FeaturePreview feature={feature} />
+      <View style={styles.benefits}>
+        <BenefitList firstId={benefitId} />
+      </View>
       {!isUnlocked && seasonNote !== null && <Notice icon="time-outline" text={seasonNote} />}
-      <BenefitList firstId={benefitId} />
+      <FeaturePreview feature={feature} />
       {!isUnlocked && <FreeFeaturesCard />}
       <AppText variant="caption" color="textSecondary" centered>
-        Kein Abo, kein Konto, keine Werbung. Deine eigenen Worte kannst du immer lesen und als Text
-        exportieren.
+        Dein Kauf gilt für jedes Jahr. Kein Konto, keine Werbung. Deine eigenen Worte kannst du
+        immer lesen und als Text exportieren.
       </AppText>
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Keeps the title clear of the scene's treetops.
-  hero: { marginTop: -spacing.md, marginBottom: spacing.xl },
+  // Both margins raise the benefits above the footer of a small phone.
+  hero: { marginTop: -spacing.md },
+  benefits: { marginTop: -spacing.xl },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type BenefitId, BENEFITS } from '../../content/purchase';
-import { type IconName, ListGroup, ListRow } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Card, Icon, type IconName, IconTile } from '../common';
 
 const BENEFIT_ICONS: Record<BenefitId, IconName> = {
   nights: 'moon-outline',
@@ -9,16 +11,39 @@ const BENEFIT_ICONS: Record<BenefitId, IconName> = {
   keepsakes: 'document-text-outline',
 };
 
+/** Below this window height, only compact rows fit between the scene and the footer. */
+const MIN_HEIGHT_FOR_REGULAR_ROWS = 700;
+
 export function BenefitList({ firstId }: { firstId: BenefitId }): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_REGULAR_ROWS;
   const benefits = [
     ...BENEFITS.filter(({ id }) => id === firstId),
     ...BENEFITS.filter(({ id }) => id !== firstId),
   ];
   return (
-    <ListGroup title="Ein Kauf für alle Jahre">
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       {benefits.map(({ id, title, text }) => (
-        <ListRow key={id} icon={BENEFIT_ICONS[id]} label={title} detail={text} />
+        <View key={id} accessible style={styles.row}>
+          {isCompact ? (
+            <Icon name={BENEFIT_ICONS[id]} color="primary" />
+          ) : (
+            <IconTile name={BENEFIT_ICONS[id]} />
+          )}
+          <View style={styles.texts}>
+            <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'}>{title}</AppText>
+            <AppText variant={isCompact ? 'caption' : 'label'} color="textSecondary">
+              {text}
+            </AppText>
+          </View>
+        </View>
       ))}
-    </ListGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  compactCard: { gap: spacing.sm, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

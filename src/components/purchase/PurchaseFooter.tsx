@@ -6,14 +6,17 @@ import { spacing } from '../../theme';
 import { Button, Notice } from '../common';
 import { PurchaseStatusNotice } from './PurchaseStatusNotice';
 
+/** The footer does not scroll, so larger text would push its buttons off a small screen. */
+const MAX_NOTICE_FONT_SCALE = 1.3;
+
 export function PurchaseFooter(): ReactElement {
   const { price, reloadPrice } = useProductPrice();
   const { runningKind, timedOutKind, startRequest } = usePurchaseRequest();
   const isPriceUnavailable = price.status === 'unavailable';
 
   function getBuyLabel(localizedPrice: string): string {
-    if (runningKind === 'buy') return 'Warte auf den Store …';
-    if (timedOutKind === 'buy') return 'Erneut versuchen';
+    if (runningKind === 'buy') return 'Der Store wird gefragt …';
+    if (timedOutKind === 'buy') return 'Noch einmal versuchen';
     return `Für ${localizedPrice} freischalten`;
   }
 
@@ -24,9 +27,13 @@ export function PurchaseFooter(): ReactElement {
           icon="cloud-offline-outline"
           tone="error"
           text="Der Store nennt gerade keinen Preis. Prüfe deine Verbindung."
+          maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE}
         />
       ) : (
-        <PurchaseStatusNotice timedOutKind={timedOutKind} />
+        <PurchaseStatusNotice
+          timedOutKind={timedOutKind}
+          maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE}
+        />
       )}
       <View>
         {price.status === 'ready' ? (
@@ -38,7 +45,7 @@ export function PurchaseFooter(): ReactElement {
           />
         ) : (
           <Button
-            label={isPriceUnavailable ? 'Preis erneut laden' : 'Preis wird geladen …'}
+            label={isPriceUnavailable ? 'Preis noch einmal laden' : 'Preis wird geladen …'}
             busy={!isPriceUnavailable}
             onPress={reloadPrice}
           />

@@ -1,26 +1,36 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PurchaseRequest } from '../../hooks/usePurchaseRequest';
 import { useSetting } from '../../hooks/useSettings';
 import { Notice } from '../common';
 
+interface PurchaseStatusNoticeProps extends Pick<PurchaseRequest, 'timedOutKind'> {
+  maxFontSizeMultiplier?: number;
+}
+
 const TIMEOUT_TEXTS = {
-  buy: 'Der Store antwortet nicht. Hast du schon bezahlt, kommt dein Kauf von selbst an.',
-  restore: 'Der Store antwortet nicht. Versuch es gleich noch einmal.',
+  buy: 'Der Store antwortet nicht. Hast du schon bezahlt, wird alles automatisch freigeschaltet.',
+  restore: 'Der Store antwortet nicht. Versuch es noch einmal.',
 };
 const PENDING_TEXT =
-  'Dein Kauf wartet auf die Bestätigung im Store. Danach kommt er von selbst an.';
+  'Dein Kauf wartet auf die Bestätigung im Store. Danach wird alles automatisch freigeschaltet.';
 
-/** Says that the store still owes a result: after a timeout, or for a pending purchase. */
+/** Shown while a result is outstanding: after a timeout, or for a pending purchase. */
 export function PurchaseStatusNotice({
   timedOutKind,
-}: Pick<PurchaseRequest, 'timedOutKind'>): ReactElement | null {
+  maxFontSizeMultiplier,
+}: PurchaseStatusNoticeProps): ReactElement | null {
   const pendingText = useSetting('purchasePending') ? PENDING_TEXT : null;
   const text = timedOutKind ? TIMEOUT_TEXTS[timedOutKind] : pendingText;
+  useAnnouncement(text);
 
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
-  return text === null ? null : <Notice icon="hourglass-outline" tone="accent" text={text} />;
+  if (text === null) return null;
+  return (
+    <Notice
+      icon="hourglass-outline"
+      tone="accent"
+      text={text}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    />
+  );
 }

@@ -25,7 +25,7 @@ export function PurchaseSettingsGroup(): ReactElement {
         <ListRow
           icon="refresh-outline"
           label="Kauf wiederherstellen"
-          detail={isRestoring ? 'Warte auf den Store …' : 'Etwa auf einem neuen Telefon'}
+          detail={isRestoring ? 'Der Store wird gefragt …' : 'Etwa auf einem neuen Telefon'}
           disabled={isRestoring}
           accessory={isRestoring && <ActivityIndicator color={colors.primary} aria-hidden />}
           onPress={() => startRequest('restore')}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeRandom } from '../../dev/random.fake';
 import { createCompleteCycle, createEmptyCycle } from '../../dev/scenarios/sampleCycles';
 import type { ScenarioData } from '../../dev/scenarios/scenarios';
@@ -74,7 +75,7 @@ describe('the list', () => {
     expect(screen.getByText('Raureif')).toBeOnTheScreen();
   });
 
-  test('does not follow a save while it lies beneath the editor', async () => {
+  test('does not update on a save while the editor covers it', async () => {
     await openJournal([DREAM]);
     await press(/Kalte Füße/);
 
@@ -198,6 +199,14 @@ describe('search', () => {
       'Füße',
       'Weiher',
     ]);
+  });
+
+  test('announces the number of results to a screen reader', async () => {
+    await openJournal([DREAM, THOUGHT], '/journal/search');
+
+    await typeText('Suchen', 'Weiher');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 Treffer');
   });
 
   test('finds no sealed wish', async () => {

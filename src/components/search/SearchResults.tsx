@@ -6,6 +6,7 @@ import { ILLUSTRATIONS } from '../../content/images';
 import type { SearchDocument } from '../../domain/search/documents';
 import { parseQuery, searchDocuments } from '../../domain/search/matching';
 import { formatCount } from '../../domain/text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSearchDocuments } from '../../hooks/useSearchDocuments';
 import { sizes, spacing } from '../../theme';
 import { AppText, Card, EmptyState, LoadingState, ScrollContent } from '../common';
@@ -21,6 +22,9 @@ export const SearchResults = memo(function SearchResults({
   const { documents, isLoading } = useSearchDocuments();
   const terms = useMemo(() => parseQuery(query), [query]);
   const results = useMemo(() => searchDocuments(documents, terms), [documents, terms]);
+
+  const countText = formatCount(results.length, 'Treffer', 'Treffer');
+  useAnnouncement(terms.length > 0 && !isLoading ? countText : null);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
 
@@ -41,7 +45,7 @@ export const SearchResults = memo(function SearchResults({
     return (
       // It has no illustration, which would push it behind the keyboard of a small phone.
       <ScrollContent keyboardDismissMode="on-drag">
-        <Card aria-live="polite">
+        <Card>
           <AppText variant="heading" role="heading" centered>
             Nichts gefunden
           </AppText>
@@ -59,10 +63,8 @@ export const SearchResults = memo(function SearchResults({
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => <SearchResultRow document={item} terms={terms} />}
       ListHeaderComponent={
-        <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.count}>
-          {isLoading
-            ? 'Ältere Jahre werden noch durchsucht …'
-            : formatCount(results.length, 'Treffer', 'Treffer')}
+        <AppText variant="caption" color="textSecondary" style={styles.count}>
+          {isLoading ? 'Ältere Jahre werden noch durchsucht …' : countText}
         </AppText>
       }
       maintainVisibleContentPosition={{ disabled: true }}

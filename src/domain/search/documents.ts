@@ -8,7 +8,7 @@ import { readThirteenthWish } from '../wishes';
 import { type NormalizedText, normalizeText } from './matching';
 
 /** Where a text was written. */
-export type SearchSource =
+type SearchSource =
   | { kind: 'entry'; entry: JournalEntry }
   | { kind: 'cardNote'; cardId: number }
   | { kind: 'answer'; year: number; night: number; questionId: string }

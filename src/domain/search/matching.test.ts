@@ -12,6 +12,11 @@ test.each([
   ['Äpfel', 'apfel'],
   ['Aepfel', 'äpfel'],
   ['Grüße', 'gruesse'],
+  ['Gruesse', 'Grüße'],
+  ['Grüsse', 'grüße'],
+  ['überqueren', 'uberqueren'],
+  ['Cafe', 'Café'],
+  ['Krähen am Weiher', 'Weiher, Krähen. '],
   ['Ba\u0308cker', 'bäcker'],
   ['Bäcker', 'ba\u0308cker'],
   ['Café', 'cafe'],
@@ -35,6 +40,9 @@ test.each([
   ['Drei Krähen', '„“'],
   ['Ein Pott Tee', 'poet'],
   ['Die Tür', 'er'],
+  ['Es schneit schon', 'schön'],
+  ['Der Nachbar', 'Bär'],
+  ['Der Nachbar', 'Baer'],
 ])('"%s" does not match the query "%s"', (text, query) => {
   expect(isMatch(text, query)).toBe(false);
 });

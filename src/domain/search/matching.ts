@@ -7,13 +7,16 @@ export interface NormalizedText {
 }
 
 export interface SearchTerm {
-  plain: string;
+  /** Null for a word typed with an umlaut, so that "schön" does not match "schon". */
+  plain: string | null;
   /** Null without an umlaut in either spelling, so that "er" does not match "Tür" as "tuer". */
   expanded: string | null;
 }
 
 /** Quotation marks, apostrophes, soft hyphens and zero-width spaces. */
 const IGNORED_CHARACTERS = /["'`´„“”‚‘’ʼ«»‹›\u00AD\u200B]/g;
+/** Typed between words, or added by the keyboard after two spaces. */
+const TRAILING_PUNCTUATION = /[.,;:!?]$/;
 const DASHES = /[\u2010-\u2015]/g;
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 const DECOMPOSED_UMLAUTS = /([aou])\u0308/g;
@@ -34,13 +37,19 @@ export function normalizeText(text: string): NormalizedText {
 /** One term for each distinct word. No character of `query` has a special meaning. */
 export function parseQuery(query: string): SearchTerm[] {
   return [...new Set(query.split(/\s+/))]
-    .map(normalizeText)
+    .map((word) => normalizeText(word.replace(TRAILING_PUNCTUATION, '')))
     .filter(({ plain }) => plain !== '')
-    .map(({ plain, expanded }) => ({ plain, expanded: /[aou]e/.test(expanded) ? expanded : null }));
+    .map(({ plain, expanded }) => ({
+      plain: plain === expanded ? plain : null,
+      expanded: /[aou]e/.test(expanded) ? expanded : null,
+    }));
 }
 
 export function containsTerm(text: NormalizedText, { plain, expanded }: SearchTerm): boolean {
-  return text.plain.includes(plain) || (expanded !== null && text.expanded.includes(expanded));
+  return (
+    (plain !== null && text.plain.includes(plain)) ||
+    (expanded !== null && text.expanded.includes(expanded))
+  );
 }
 
 /** The `documents` that contain every term, in any order. No terms match nothing. */

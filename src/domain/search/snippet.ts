@@ -2,7 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { getItem } from '../arrays';
 import { containsTerm, normalizeText, type SearchTerm } from './matching';
 
-export interface SnippetSegment {
+interface SnippetSegment {
   text: string;
   isMatch: boolean;
 }

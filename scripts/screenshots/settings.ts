@@ -1,8 +1,14 @@
-import { pressButton } from '../support/preview';
+import type { Page } from 'playwright-core';
+import { openApp, pressButton, waitForText } from '../support/preview';
 import type { Shot } from '../support/shot';
 
 const options = { scenario: 'drafts', now: '2026-12-10T19:00' } as const;
 const route = '/settings';
+
+async function chooseStartDay(page: Page, label: string): Promise<void> {
+  await pressButton(page, 'Erster Abend');
+  await page.getByRole('radio', { name: label }).click();
+}
 
 export const SHOTS: Shot[] = [
   {
@@ -16,6 +22,19 @@ export const SHOTS: Shot[] = [
     route,
     options: { ...options, now: '2026-12-24T12:00' },
     prepare: (page) => pressButton(page, 'Erster Abend'),
+  },
+  {
+    name: 'settings-start-day-late',
+    route,
+    options: { ...options, now: '2026-12-24T17:00' },
+    async prepare(page) {
+      await chooseStartDay(page, '25. Dezember');
+      await pressButton(page, 'Übernehmen');
+      await waitForText(page, '25. Dezember');
+      await openApp(page, route, { now: '2026-12-24T19:00' });
+      await chooseStartDay(page, '24. Dezember');
+      await page.getByRole('button', { name: 'Abbrechen' }).scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'settings-month',

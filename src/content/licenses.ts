@@ -1,6 +1,6 @@
 import { MIT_LICENSE, OPEN_FONT_LICENSE } from './licenseTexts';
 
-export interface LicenseNotice {
+interface LicenseNotice {
   name: string;
   /** As the licence files of `packages` print them. */
   copyrights: readonly string[];

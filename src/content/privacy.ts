@@ -25,7 +25,7 @@ export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text:
   {
     id: 'outside',
     title: 'Erinnerungen und Widget',
-    text: 'Erinnerungen plant dein Telefon selbst. Was du geschrieben hast, steht nie in einer Erinnerung, im Widget oder auf einem Bild zum Teilen.',
+    text: 'Erinnerungen plant dein Telefon selbst. Was du geschrieben hast, steht nie in einer Erinnerung, im Widget oder auf dem Bild einer Nacht.',
   },
   {
     id: 'permissions',
@@ -35,7 +35,7 @@ export const PRIVACY_TOPICS: readonly { id: PrivacyTopicId; title: string; text:
   {
     id: 'purchase',
     title: 'Dein Kauf',
-    text: 'Den Kauf wickelt der App Store oder Google Play ab, nach seinen eigenen Regeln. Die App fragt dort nach dem Preis und, wenn du sie öffnest, nach deinem Kauf. Sie merkt sich dessen Kennung. Deine Zahlungsdaten sieht sie nie.',
+    text: 'Den Kauf wickelt der App Store oder Google Play ab, nach seinen eigenen Regeln. Die App fragt dort nach dem Preis und prüft beim Öffnen, ob du gekauft hast. Sie merkt sich die Kennung des Kaufs. Deine Zahlungsdaten sieht sie nie.',
   },
   {
     id: 'deletion',

@@ -12,7 +12,7 @@ export const REMINDER_TEXTS: readonly { evening: string; morning: string }[] = [
     morning: 'Ist dir ein Bild aus dem Schlaf geblieben? Schreib es auf.',
   },
   {
-    evening: 'Zieh die Tür hinter dir zu, wenn du magst. Die Nacht ist geöffnet.',
+    evening: 'Zieh die Tür hinter dir zu, wenn du magst. Die Nacht ist offen.',
     morning: 'Wo warst du im Traum? Halte den Ort in einem Satz fest.',
   },
   {
@@ -44,11 +44,11 @@ export const REMINDER_TEXTS: readonly { evening: string; morning: string }[] = [
     morning: 'Kam dir im Traum etwas bekannt vor? Halte es fest.',
   },
   {
-    evening: 'Die vorletzte Nacht ist geöffnet. Dämpfe das Licht und lies in Ruhe.',
+    evening: 'Die vorletzte Nacht ist offen. Dämpfe das Licht und lies in Ruhe.',
     morning: 'Wie würde dein Traum heißen, wenn er einen Titel hätte?',
   },
   {
-    evening: 'Die letzte der zwölf Nächte ist geöffnet. Lass dir Zeit mit ihr.',
+    evening: 'Die letzte der zwölf Nächte ist offen. Lass dir Zeit mit ihr.',
     morning: 'Ein letztes Mal gefragt: Was hast du in der zwölften Nacht geträumt?',
   },
 ];

@@ -21,5 +21,5 @@ export const ORIGIN_EXPLANATIONS: Record<Origin, string> = {
   symbol:
     'Eine Deutung, ein Sinnbild oder ein Märchen, das wir zu diesen Nächten stellen. Kein Beleg dafür, was Menschen getan haben.',
   modern:
-    'Was heute üblich ist oder erst in jüngerer Zeit geprägt wurde. Dazu gehören die 13 Wünsche und unsere eigenen Rituale und Aufgaben.',
+    'Was heute üblich ist oder erst in jüngerer Zeit geprägt wurde. Dazu gehören die dreizehn Wünsche und unsere eigenen Rituale und Aufgaben.',
 };

@@ -4,7 +4,7 @@ import { selectEntriesOfType } from './entrySelection';
 /** An entry, or the `yyyy-MM` key that heads the entries of a month. */
 export type FeedItem = JournalEntry | string;
 
-export interface JournalFeed {
+interface JournalFeed {
   items: FeedItem[];
   entryCount: number;
   /** The month that must be loaded before the feed can continue. */

@@ -5,6 +5,7 @@ import { createSequence } from './arrays';
 import { getMonthKey, parseDate, toDateString } from './calendar';
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 export function shiftMonthKey(monthKey: string, monthCount: number): string {
   return getMonthKey(toDateString(addMonths(parseDate(`${monthKey}-01`), monthCount)));

@@ -4,7 +4,7 @@ export interface Size {
 }
 
 /** A photo's scale, and the offset of its centre from the centre of the viewport. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

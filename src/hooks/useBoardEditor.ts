@@ -10,7 +10,7 @@ import type { BoardItem } from '../types/board';
 import { useAppStateChange } from './useAppStateChange';
 import { useBackButton } from './useBackButton';
 
-export const BOARD_LIMIT_MESSAGE = `Dein Board fasst höchstens ${MAX_BOARD_ITEMS} Kacheln. Lösche eine, um Platz zu schaffen.`;
+export const BOARD_LIMIT_MESSAGE = `Dein Visionboard fasst höchstens ${MAX_BOARD_ITEMS} Kacheln. Lösche eine, um Platz zu schaffen.`;
 
 export interface BoardEditor extends Pick<BoardState, 'items' | 'updateItem' | 'removeItem'> {
   selectedItem: BoardItem | undefined;

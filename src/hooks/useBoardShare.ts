@@ -59,7 +59,7 @@ export function useBoardShare(canvasRef: RefObject<View | null>): BoardShare {
       setStatus('idle');
       Toast.show({
         type: 'error',
-        text1: 'Die Bilder sind noch nicht geladen. Versuch es bitte gleich noch einmal.',
+        text1: 'Die Bilder sind noch nicht geladen. Versuch es noch einmal.',
       });
     }, IMAGE_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices, useStores } from '../contexts/AppContext';
 import { getMonthKey } from '../domain/calendar';
 import { createNote } from '../domain/note';
+import { isFullyLoaded, isMonthLoaded, listLoadedRecords } from '../stores/monthlySelectors';
 import type { CardNote } from '../types/cardNote';
 
 interface CardNotes {
@@ -23,8 +24,8 @@ export function useCardNotes(): CardNotes {
 
   return useMemo(
     () => ({
-      notes: monthKeys.flatMap((monthKey) => recordsByMonth[monthKey] ?? []),
-      isComplete: monthKeys.every((monthKey) => monthKey in recordsByMonth),
+      notes: listLoadedRecords({ monthKeys, recordsByMonth }),
+      isComplete: isFullyLoaded({ monthKeys, recordsByMonth }),
     }),
     [monthKeys, recordsByMonth],
   );
@@ -32,11 +33,7 @@ export function useCardNotes(): CardNotes {
 
 /** Whether all stored notes of the month of `date` are in memory. */
 export function useIsCardNoteMonthLoaded(date: string): boolean {
-  const monthKey = getMonthKey(date);
-  return useStore(
-    useStores().cardNotes,
-    ({ monthKeys, recordsByMonth }) => monthKey in recordsByMonth || !monthKeys.includes(monthKey),
-  );
+  return useStore(useStores().cardNotes, (state) => isMonthLoaded(state, getMonthKey(date)));
 }
 
 interface CardNoteActions {

@@ -23,7 +23,7 @@ interface ImageShare {
   shareImage(viewRef: RefObject<View | null>, options: ImageShareOptions): Promise<void>;
 }
 
-const ERROR_TEXT = 'Das Bild ließ sich nicht teilen. Versuch es bitte noch einmal.';
+const ERROR_TEXT = 'Das Bild ließ sich nicht teilen. Versuch es noch einmal.';
 
 export function useImageShare(): ImageShare {
   const { fileSystem, viewCapture } = useServices();

@@ -79,7 +79,7 @@ export function usePhotoPicker({
     if (result === null) {
       Toast.show({
         type: 'error',
-        text1: 'Das Foto ließ sich nicht hinzufügen. Bitte versuch es noch einmal.',
+        text1: 'Das Foto ließ sich nicht hinzufügen. Versuch es noch einmal.',
       });
     } else if (result.status === 'picked') {
       if (result.photos.length > 0) onPicked(result.photos);

@@ -1,16 +1,8 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useStores } from '../contexts/AppContext';
 import { collectSearchDocuments, type SearchDocument } from '../domain/search/documents';
-import type { MonthlyState } from '../stores/monthlyStore';
+import { isFullyLoaded, listLoadedRecords } from '../stores/monthlySelectors';
 import { useStoreWhileFocused } from './useStoreWhileFocused';
-
-function listLoadedRecords<Item>({ monthKeys, recordsByMonth }: MonthlyState<Item>): Item[] {
-  return monthKeys.flatMap((monthKey) => recordsByMonth[monthKey] ?? []);
-}
-
-function isFullyLoaded<Item>({ monthKeys, recordsByMonth }: MonthlyState<Item>): boolean {
-  return monthKeys.every((monthKey) => monthKey in recordsByMonth);
-}
 
 /** Loads all that the user has written. The newest months are searchable while older ones load. */
 export function useSearchDocuments(): { documents: SearchDocument[]; isLoading: boolean } {

@@ -29,7 +29,7 @@ export function AboutScreen(): ReactElement {
         <ListRow
           icon="library-outline"
           label="Quellen"
-          detail={`${Object.keys(SOURCES).length} Werke und Beiträge`}
+          detail={`${Object.keys(SOURCES).length} Bücher und Artikel`}
           onPress={() => navigation.navigate('Sources')}
         />
         <ListRow

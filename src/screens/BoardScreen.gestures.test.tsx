@@ -155,10 +155,10 @@ test('a tap beside the tiles ends the selection', async () => {
 });
 
 test.each([
-  ['Bewegen', 'Links', 'x', -1],
-  ['Bewegen', 'Rechts', 'x', 1],
-  ['Bewegen', 'Hoch', 'y', -1],
-  ['Bewegen', 'Runter', 'y', 1],
+  ['Bewegen', 'Nach links bewegen', 'x', -1],
+  ['Bewegen', 'Nach rechts bewegen', 'x', 1],
+  ['Bewegen', 'Nach oben bewegen', 'y', -1],
+  ['Bewegen', 'Nach unten bewegen', 'y', 1],
   ['Anpassen', 'Kleiner', 'scale', -1],
   ['Anpassen', 'Größer', 'scale', 1],
   ['Anpassen', 'Nach links drehen', 'rotation', -1],

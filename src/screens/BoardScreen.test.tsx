@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../dev/services.fake';
 import {
   activateTile,
@@ -153,6 +154,15 @@ describe('photos', () => {
 });
 
 describe('removal', () => {
+  test('is announced to a screen reader', async () => {
+    await openBoard(createWordTiles(1));
+    await activateTile('Wortkachel: Wort 1');
+
+    await press('Löschen');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Kachel gelöscht');
+  });
+
   test('undo restores several tiles in their order', async () => {
     const tiles = createWordTiles(2);
     const services = await openBoard(tiles);
@@ -245,7 +255,7 @@ describe('sharing', () => {
     expect(screen.queryByTestId('selection-frame')).toBeNull();
   });
 
-  test('gives up with a message when an image never shows', async () => {
+  test('times out with a message when an image never shows', async () => {
     await openBoardWithPhotos();
     await press('Als Bild teilen');
 

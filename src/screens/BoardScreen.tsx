@@ -67,7 +67,9 @@ export function BoardScreen(): ReactElement {
   };
 
   const shareControl = share.isSharing ? (
-    <ActivityIndicator aria-label="Bild wird erstellt" color={colors.primary} style={styles.busy} />
+    <View accessible role="progressbar" aria-label="Bild wird erstellt" style={styles.busy}>
+      <ActivityIndicator color={colors.primary} aria-hidden />
+    </View>
   ) : (
     <IconButton icon="share-outline" label="Als Bild teilen" onPress={share.requestShare} />
   );
@@ -129,7 +131,7 @@ export function BoardScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  busy: { width: sizes.touchTarget },
+  busy: { width: sizes.touchTarget, justifyContent: 'center' },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1 },

@@ -188,7 +188,16 @@ describe('deck', () => {
 
     await press('Beantwortet', 'radio');
 
-    expect(screen.getByText('Hier sammeln sich deine Antworten')).toBeOnTheScreen();
+    expect(screen.getByText('Noch keine Karte beantwortet')).toBeOnTheScreen();
+  });
+
+  test('leaves out the answered cards under "Unbeantwortet"', async () => {
+    await openCards({ data: { cardNotes: [EARLIER_NOTE] } });
+    await press('Alle 64', 'radio');
+
+    await press('Unbeantwortet', 'radio');
+
+    expect(screen.queryByText(getCard(EARLIER_NOTE.cardId).question)).toBeNull();
   });
 
   test('keeps its view while a card is open', async () => {
@@ -201,7 +210,7 @@ describe('deck', () => {
     expect(screen.getByRole('radio', { name: 'Alle 64' })).toBeChecked();
   });
 
-  test('gives way to the daily card after a visit to another tab', async () => {
+  test('resets to the daily card after a visit to another tab', async () => {
     await openCards();
     await press('Alle 64', 'radio');
 

@@ -146,6 +146,15 @@ describe('the start evening', () => {
     expect((await readStores(services)).cycles).toMatchObject([{ startDay: 25 }]);
   });
 
+  test('warns as soon as 18:00 passes while its dialog is open', async () => {
+    await openSettings({ ...lateOptions, now: '2026-12-24T17:59:50' });
+    await chooseStartDay('24. Dezember');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Ohne Versiegeln beginnen' })).toBeOnTheScreen();
+  });
+
   test('changes after that confirmation', async () => {
     const services = await openSettings(lateOptions);
     await chooseStartDay('24. Dezember');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DataSettingsGroup } from '../components/backup/DataSettingsGroup';
 import { ListGroup, ListRow, Screen } from '../components/common';
+import { AppLockRow } from '../components/lock/AppLockRow';
 import { ReminderSettingsGroup } from '../components/reminders/ReminderSettingsGroup';
 import { HapticsRow } from '../components/settings/HapticsRow';
 import { NightOneMonthRow } from '../components/settings/NightOneMonthRow';
@@ -17,7 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Einstellungen">
       <ReminderSettingsGroup />
-      <ListGroup title={`Nächte ${formatSeason(year)}`}>
+      <ListGroup title={`Rauhnächte ${formatSeason(year)}`}>
         <StartDayRow />
         <NightOneMonthRow />
       </ListGroup>
@@ -27,7 +28,11 @@ export function SettingsScreen(): ReactElement {
       </ListGroup>
       <PurchaseSettingsGroup />
       <DataSettingsGroup />
-      <ListGroup title="Privatsphäre">
+      <ListGroup
+        title="Privatsphäre"
+        footnote="Die App-Sperre greift beim Start und nach einer Minute im Hintergrund."
+      >
+        <AppLockRow />
         <ListRow
           icon="shield-checkmark-outline"
           label="Datenschutz"

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BOARD_ITEMS } from '../../constants/limits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { BoardEditor } from '../../hooks/useBoardEditor';
 import { sizes, spacing } from '../../theme';
 import { AppText, Touchable } from '../common';
 
 interface Status {
   text: string;
+  /** Set for the result of an action. A hint about gestures is of no use to a screen reader. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -18,31 +21,33 @@ function getStatus(editor: BoardEditor): Status {
   const itemCount = editor.items?.length ?? 0;
   if (editor.selectedItem) {
     return {
-      text: 'Zwei Finger: drehen, zoomen',
+      text: 'Zwei Finger: drehen, vergrößern',
       action: { label: 'Fertig', onPress: () => editor.selectItem(null) },
     };
   }
   if (editor.canUndo) {
     return {
       text: 'Kachel gelöscht',
+      isAnnounced: true,
       action: { label: 'Rückgängig', onPress: editor.undoRemoval },
     };
   }
-  if (itemCount >= COUNTER_THRESHOLD)
+  if (itemCount >= COUNTER_THRESHOLD) {
     return { text: `${itemCount} von ${MAX_BOARD_ITEMS} Kacheln` };
+  }
   return { text: 'Zieh eine Kachel oder tippe sie an.' };
 }
 
 /** One line of constant height, so that the canvas keeps its size when the selection changes. */
 export function BoardStatusLine({ editor }: { editor: BoardEditor }): ReactElement {
-  const { text, action } = getStatus(editor);
+  const { text, action, isAnnounced } = getStatus(editor);
+  useAnnouncement(isAnnounced ? text : null);
   return (
     <View style={styles.line}>
       <AppText
         variant="caption"
         color="textSecondary"
         centered={!action}
-        aria-live="polite"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
       >

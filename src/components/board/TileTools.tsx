@@ -34,10 +34,30 @@ const ROTATION_STEP = Math.PI / 24;
 
 const STEP_TOOLS: Record<'move' | 'adjust', StepTool[]> = {
   move: [
-    { icon: 'arrow-back', label: 'Links', change: { x: -MOVE_STEP } },
-    { icon: 'arrow-up', label: 'Hoch', change: { y: -MOVE_STEP } },
-    { icon: 'arrow-down', label: 'Runter', change: { y: MOVE_STEP } },
-    { icon: 'arrow-forward', label: 'Rechts', change: { x: MOVE_STEP } },
+    {
+      icon: 'arrow-back',
+      label: 'Links',
+      spokenLabel: 'Nach links bewegen',
+      change: { x: -MOVE_STEP },
+    },
+    {
+      icon: 'arrow-up',
+      label: 'Oben',
+      spokenLabel: 'Nach oben bewegen',
+      change: { y: -MOVE_STEP },
+    },
+    {
+      icon: 'arrow-down',
+      label: 'Unten',
+      spokenLabel: 'Nach unten bewegen',
+      change: { y: MOVE_STEP },
+    },
+    {
+      icon: 'arrow-forward',
+      label: 'Rechts',
+      spokenLabel: 'Nach rechts bewegen',
+      change: { x: MOVE_STEP },
+    },
   ],
   adjust: [
     { icon: 'remove-circle-outline', label: 'Kleiner', change: { scale: 1 / SCALE_STEP } },

@@ -10,13 +10,13 @@ import { ThemeSection } from './ThemeSection';
 const FILTER_OPTIONS: ChoiceOption<CardFilter>[] = [
   { value: 'all', label: 'Alle' },
   { value: 'answered', label: 'Beantwortet' },
-  { value: 'unanswered', label: 'Offen' },
+  { value: 'unanswered', label: 'Unbeantwortet' },
 ];
 
 const EMPTY_TEXTS = {
   answered: {
-    title: 'Hier sammeln sich deine Antworten',
-    text: 'Such dir eine Frage aus und schreib auf, was dir einfällt. Ein Satz genügt.',
+    title: 'Noch keine Karte beantwortet',
+    text: 'Such dir eine Frage aus und schreib auf, was dir einfällt.',
   },
   unanswered: {
     title: 'Du hast alle 64 beantwortet',
@@ -38,7 +38,13 @@ export function CardBrowser(): ReactElement {
       initialNumToRender={2}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <ChipGroup label="Filter" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        <ChipGroup
+          label="Filter"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+          scrollable
+        />
       }
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
@@ -61,5 +67,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.xl,
   },
-  header: { marginBottom: -spacing.sm },
+  header: { marginHorizontal: -sizes.screenMargin, marginBottom: -spacing.sm },
 });

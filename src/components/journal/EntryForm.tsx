@@ -72,7 +72,7 @@ export function EntryForm({ initialEntry, isNew }: EntryFormProps): ReactElement
       }
       footer={
         <View style={styles.footer}>
-          <SaveStatus isStored={isStored} />
+          <SaveStatus isStored={isStored} text={entry.text} />
           <Button label="Fertig" onPress={() => navigation.goBack()} style={styles.done} />
         </View>
       }

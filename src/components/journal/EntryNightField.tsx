@@ -64,7 +64,8 @@ export function EntryNightField({ night, schedule, onChange }: EntryNightFieldPr
       {isSheetOpen && (
         <Sheet title="Nacht wählen" onDismiss={() => setIsSheetOpen(false)}>
           <AppText color="textSecondary">
-            Eine Nacht reicht von 18:00 bis 18:00. Ein Traum gehört also zum Abend davor.
+            Eine Nacht reicht von 18:00 bis 18:00. Was du morgens notierst, gehört also zum Abend
+            davor.
           </AppText>
           <View role="radiogroup" aria-label="Nacht" style={styles.options}>
             {NIGHT_NUMBERS.map(renderOption)}

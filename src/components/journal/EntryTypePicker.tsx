@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ENTRY_TYPE_LABELS } from '../../content/labels';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
@@ -12,8 +12,13 @@ interface EntryTypePickerProps {
   onChange: (type: EntryType) => void;
 }
 
+/** The narrowest window in which "Beobachtung" fits a quarter of the row, at a font scale of 1. */
+const MIN_WIDTH_FOR_ONE_ROW = 360;
+
 export function EntryTypePicker({ value, onChange }: EntryTypePickerProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const layoutStyle = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW ? styles.quarter : styles.half;
   return (
     <Card role="radiogroup" aria-label="Art des Eintrags" style={styles.track}>
       {ENTRY_TYPES.map((type) => {
@@ -26,10 +31,10 @@ export function EntryTypePicker({ value, onChange }: EntryTypePickerProps): Reac
             label={ENTRY_TYPE_LABELS[type]}
             aria-checked={isSelected}
             onPress={() => onChange(type)}
-            style={[styles.option, isSelected && { backgroundColor: colors.primary }]}
+            style={[styles.option, layoutStyle, isSelected && { backgroundColor: colors.primary }]}
           >
             <Icon name={ENTRY_TYPE_ICONS[type]} color={color} />
-            <AppText variant="small" color={color}>
+            <AppText variant="small" color={color} maxFontSizeMultiplier={1.3}>
               {ENTRY_TYPE_LABELS[type]}
             </AppText>
           </Touchable>
@@ -41,12 +46,7 @@ export function EntryTypePicker({ value, onChange }: EntryTypePickerProps): Reac
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 3 },
-  option: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 3,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-  },
+  option: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.button },
+  quarter: { width: '25%', gap: 2, paddingVertical: spacing.sm },
+  half: { width: '50%', flexDirection: 'row', gap: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { formatMonthKey, formatWeekdayAndDay } from '../../domain/format';
 import { formatCount } from '../../domain/text';
 import { useNow } from '../../hooks/useNow';
 import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
+import { isMonthLoaded } from '../../stores/monthlySelectors';
 import { spacing } from '../../theme';
 import type { EntryType } from '../../types/journal';
 import { AppText, Button, Card, LoadingState } from '../common';
@@ -22,7 +23,7 @@ export function JournalCalendarView({ type }: { type: EntryType | null }): React
   const [monthKey, setMonthKey] = useState(getMonthKey(today));
   const [selectedDate, setSelectedDate] = useState<string | null>(today);
   const { monthKeys, recordsByMonth, loadMonths } = useStoreWhileFocused(useStores().journal);
-  const isLoading = monthKeys.includes(monthKey) && !(monthKey in recordsByMonth);
+  const isLoading = !isMonthLoaded({ monthKeys, recordsByMonth }, monthKey);
   const monthEntries = selectEntriesOfType(recordsByMonth[monthKey] ?? [], type);
   const entries = monthEntries.filter(({ date }) => selectedDate === null || date === selectedDate);
   const lastMonthKey = monthKeys.find((key) => key > getMonthKey(today)) ?? getMonthKey(today);

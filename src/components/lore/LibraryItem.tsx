@@ -14,7 +14,7 @@ export function LibraryItem({ row }: { row: LibraryRow }): ReactElement {
           {row.topic}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatCount(row.entryCount, 'Eintrag', 'Einträge')}
+          {formatCount(row.entryCount, 'Beitrag', 'Beiträge')}
         </AppText>
       </View>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/AppContext';
 import type { PhotoPicker } from '../../hooks/usePhotoPicker';
-import { Notice } from '../common';
+import { SystemSettingsNotice } from '../settings/SystemSettingsNotice';
 
 interface PhotoDeniedNoticeProps {
   picker: PhotoPicker;
@@ -18,14 +18,10 @@ export function PhotoDeniedNotice({
   const { systemSettings } = useServices();
   if (deniedSource === null) return null;
   return (
-    <Notice
+    <SystemSettingsNotice
       icon="alert-circle-outline"
-      tone="error"
-      text={`Die App darf nicht auf ${SOURCE_NAMES[deniedSource]} zugreifen. Du kannst das in den Einstellungen erlauben. ${reassurance}`}
-      action={{
-        label: 'Einstellungen öffnen',
-        onPress: () => void systemSettings.openAppSettings(),
-      }}
+      text={`Die App darf nicht auf ${SOURCE_NAMES[deniedSource]} zugreifen. Du kannst das in den Systemeinstellungen erlauben. ${reassurance}`}
+      openSettings={() => systemSettings.openAppSettings()}
     />
   );
 }

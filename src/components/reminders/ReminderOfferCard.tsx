@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getComingNight } from '../../domain/season';
 import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
-import { AppText, Button, ButtonRow, Card, CardCaption } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Button, Card, CardCaption } from '../common';
 import { PermissionNotice } from './PermissionNotice';
 
 /** Offers both reminders once, after sealing. Only accepting shows the system's prompt. */
@@ -15,7 +17,7 @@ export function ReminderOfferCard(): ReactElement | null {
   const isAnswered = useSetting('reminderOfferAnswered');
   const updateSettings = useUpdateSettings();
   const { remind9, remind18, isBlocked, changeReminders } = useReminderSettings();
-  // Keeps the card after a denial, so that it can lead to the system settings.
+  // Keeps the offer after a denial, so that it can lead to the system settings.
   const [isAccepted, setIsAccepted] = useState(false);
 
   const isApplicable =
@@ -29,7 +31,7 @@ export function ReminderOfferCard(): ReactElement | null {
     setIsAccepted(true);
     if (!(await changeReminders({ remind9: true, remind18: true }))) return;
     setIsAccepted(false);
-    Toast.show({ type: 'success', text1: 'Wir erinnern dich um 18:00 und um 9:00.' });
+    Toast.show({ type: 'success', text1: 'Die App erinnert dich um 18:00 und um 9:00.' });
   };
 
   const handleDecline = (): void => {
@@ -37,18 +39,30 @@ export function ReminderOfferCard(): ReactElement | null {
     updateSettings({ reminderOfferAnswered: true });
   };
 
+  const declineButton = <Button label="Nein, danke" variant="plain" onPress={handleDecline} />;
+  if (isBlocked) {
+    return (
+      <View>
+        <PermissionNotice />
+        {declineButton}
+      </View>
+    );
+  }
   return (
-    <Card>
+    <Card style={styles.card}>
       <CardCaption icon="notifications-outline" label="Erinnerungen" />
       <AppText centered>
-        Sollen wir dir abends Bescheid geben und morgens nach deinem Traum fragen? Nur in den zwölf
-        Nächten.
+        Soll die App dir in den zwölf Nächten abends Bescheid geben und dich morgens nach deinem
+        Traum fragen?
       </AppText>
-      {isBlocked && <PermissionNotice />}
-      <ButtonRow>
-        <Button label="Nein, danke" variant="secondary" onPress={handleDecline} />
+      <View>
         <Button label="Erinnere mich" onPress={() => void handleAccept()} />
-      </ButtonRow>
+        {declineButton}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+});

@@ -26,7 +26,7 @@ function StartDayDialog({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <ConfirmDialog
       title={LABEL}
-      message="An welchem Abend beginnen deine zwölf Nächte?"
+      message="Wann beginnst du?"
       confirmLabel={endsSealing ? 'Ohne Versiegeln beginnen' : 'Übernehmen'}
       destructive={endsSealing}
       onConfirm={handleConfirm}

@@ -36,7 +36,7 @@ export function ShareCardComposer({ cycle, night }: { cycle: Cycle; night: numbe
 
   return (
     <Screen
-      title="Karte teilen"
+      title="Nacht als Bild"
       left="close"
       footer={
         <Button
@@ -71,7 +71,7 @@ export function ShareCardComposer({ cycle, night }: { cycle: Cycle; night: numbe
           </View>
         )}
         <AppText variant="label" color="textSecondary" centered>
-          Du teilst nur dieses Bild. Was du geschrieben hast, bleibt bei dir.
+          Du teilst nur dieses Bild, ohne deine Texte.
         </AppText>
       </View>
     </Screen>

@@ -77,7 +77,7 @@ export const PERCHTA_NIGHT_LORE = {
   thirteenFires: {
     id: 'thirteen-fires',
     title: 'Zwölf Feuer und ein großes',
-    text: 'Am 5. Januar entzündete man auf einem Weizenfeld zwölf kleine Feuer und ein größeres. Der Forscher James Frazer deutete die zwölf als Tage oder Monate. Ein Beleg für die 13 Wünsche ist das nicht, auch wenn die Zahl passt.',
+    text: 'Am 5. Januar entzündete man auf einem Weizenfeld zwölf kleine Feuer und ein größeres. Der Forscher James Frazer deutete die zwölf als Tage oder Monate. Ein Beleg für die dreizehn Wünsche ist das nicht, auch wenn die Zahl passt.',
     origin: 'symbol',
     region: 'Herefordshire und Gloucestershire in England',
     sources: [SOURCES.miles, SOURCES.frazer],

@@ -4,7 +4,7 @@ import { SOURCES } from '../sources';
 export const PRESENT_DAY_LORE = {
   thirteenWishes: {
     id: 'thirteen-wishes',
-    title: 'Die 13 Wünsche',
+    title: 'Die dreizehn Wünsche',
     text: 'Man schreibt dreizehn Wünsche auf Zettel und verbrennt in jeder Nacht einen ungelesen. Um den letzten kümmert man sich selbst. Das Ritual ist in den sozialen Medien verbreitet. Wer es erfunden hat, ist unbekannt. In den historischen Quellen fanden wir es nicht; unser frühester datierter Beleg ist vom Dezember 2021. Das Versiegeln und das Zerreißen haben wir hinzugefügt.',
     origin: 'modern',
     region: 'Deutscher Sprachraum',
@@ -36,8 +36,8 @@ export const PRESENT_DAY_LORE = {
   },
   visionBoards: {
     id: 'vision-boards',
-    title: 'Vision Boards',
-    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Eine Wirkung versprechen wir nicht. Manches deutet sogar darauf hin, dass Menschen weniger tun, wenn sie sich den Erfolg ausmalen. Nimm dein Vision Board als Merkzettel.',
+    title: 'Visionboards',
+    text: 'Zum Trend wurden die Wunschcollagen mit dem Ratgeber „The Secret“ von 2006. Eine Wirkung versprechen wir nicht. Manches deutet sogar darauf hin, dass Menschen weniger tun, wenn sie sich den Erfolg ausmalen. Nimm dein Visionboard als Merkzettel.',
     origin: 'modern',
     region: 'International',
     sources: [SOURCES.apartmentTherapy, SOURCES.wikipediaDreamBoard],

@@ -6,26 +6,17 @@ import { listPhotoIds } from '../src/domain/backupData';
 import { readBackup } from '../src/export/backup/readBackup';
 import { PHOTO_VARIANTS } from '../src/services/fileNames';
 import { createBackup } from '../src/stores/createBackup';
-import { createStores } from '../src/stores/createStores';
 import { restoreBackup } from '../src/stores/restoreBackup';
 import type { JournalEntry } from '../src/types/journal';
 import type { Settings } from '../src/types/settings';
+import { createTestEntry } from './createTestEntry';
 import { readStores } from './readStores';
+import { launchStores } from './storeHarness';
 
 export const BACKUP_TIME = '2027-01-05T20:00:00.000Z';
 
 export function createEntry(id: string, fields: Partial<JournalEntry> = {}): JournalEntry {
-  return {
-    id,
-    date: '2026-12-27',
-    type: 'dream',
-    night: null,
-    text: `Text ${id}`,
-    photos: [],
-    createdAt: '2026-12-27T07:00:00.000Z',
-    updatedAt: '2026-12-27T07:00:00.000Z',
-    ...fields,
-  };
+  return createTestEntry('2026-12-27', { id, type: 'dream', text: `Text ${id}`, ...fields });
 }
 
 export function createPhoto(id: string) {
@@ -71,17 +62,11 @@ export async function readDevice(device: FakeServices) {
   };
 }
 
-export async function startStores(device: FakeServices) {
-  const stores = createStores(device);
-  await stores.hydrate();
-  return stores;
-}
-
 export async function createBackupBytes(
   device: FakeServices,
   options?: Parameters<typeof createBackup>[2],
 ): Promise<Uint8Array> {
-  const { uri } = await createBackup(await startStores(device), device, options);
+  const { uri } = await createBackup(await launchStores(device), device, options);
   return device.fileSystem.files.get(uri);
 }
 
@@ -98,5 +83,5 @@ export async function readBackupBytes(
 /** Starts the app's stores on `device` and restores `bytes`. */
 export async function restoreBackupBytes(device: FakeServices, bytes: Uint8Array) {
   const backup = await readBackupBytes(device, bytes);
-  await restoreBackup(await startStores(device), device, backup);
+  await restoreBackup(await launchStores(device), device, backup);
 }

@@ -1,11 +1,11 @@
 import { getChapter } from '../src/content/chapters';
 import { getItem } from '../src/domain/arrays';
-import { parseDate } from '../src/domain/calendar';
 import { setMonthNote } from '../src/domain/cycleEdits';
 import { setAnswer } from '../src/domain/nightEntries';
 import { getSeasonEnd } from '../src/domain/season';
 import type { Cycle } from '../src/types/cycle';
 import type { JournalEntry } from '../src/types/journal';
+import { createTestEntry } from './createTestEntry';
 
 function createContext(cycle: Cycle) {
   return { now: getSeasonEnd(cycle.year), unlocked: true };
@@ -31,16 +31,5 @@ export function createEntry(
   text: string,
   overrides: Partial<JournalEntry> = {},
 ): JournalEntry {
-  const createdAt = parseDate(date).toISOString();
-  return {
-    id: text,
-    date,
-    type: 'thought',
-    night: null,
-    text,
-    photos: [],
-    createdAt,
-    updatedAt: createdAt,
-    ...overrides,
-  };
+  return createTestEntry(date, { id: text, text, ...overrides });
 }

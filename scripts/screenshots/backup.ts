@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
+import { createSequence } from '../../src/domain/arrays';
+import { BACKUP_LIMITS } from '../../src/export/backup/limits';
 import { formatKey } from '../../src/storage/keys';
 import { DEFAULT_SETTINGS } from '../../src/types/settings';
+import { createTestEntry } from '../../test/createTestEntry';
 import { downloadBackup, pickBackup } from '../support/backupActions';
-import { openApp, pressButton } from '../support/preview';
+import { openApp, pressButton, waitForText } from '../support/preview';
 import { ROOT_DIRECTORY } from '../support/runExpo';
 import type { Shot } from '../support/shot';
 
@@ -16,6 +19,20 @@ const UNREADABLE_VALUES = {
   [formatKey('journal/2026-11')]: '[{"id":',
   'zwoelfnacht:v99:cycle/2028': '{}',
 };
+
+/** More photo files than one backup may hold, in two years that each stay within the limit. */
+function createOversizedJournal(): Record<string, string> {
+  const values = ['2026-03', '2027-01'].map((monthKey) => {
+    const photos = createSequence(BACKUP_LIMITS.fileCount / 4).map((number) => ({
+      id: `${monthKey}-${number}`,
+      width: 4,
+      height: 3,
+    }));
+    const entries = [createTestEntry(`${monthKey}-02`, { photos })];
+    return [formatKey(`journal/${monthKey}`), JSON.stringify(entries)];
+  });
+  return Object.fromEntries(values);
+}
 
 async function restartWithValues(
   page: Page,
@@ -47,11 +64,37 @@ export const SHOTS: Shot[] = [
     options,
     prepare: async (page) => void (await downloadBackup(page)),
   },
+  {
+    name: 'backup-incomplete',
+    route: '/',
+    options,
+    async prepare(page) {
+      await restartWithValues(page, '/backup', UNREADABLE_VALUES);
+      await downloadBackup(page);
+    },
+  },
+  {
+    name: 'backup-years',
+    route: '/',
+    options,
+    async prepare(page) {
+      await restartWithValues(page, '/backup', createOversizedJournal());
+      await pressButton(page, 'Sicherung erstellen');
+      await pressButton(page, 'Jahr 2025 sichern');
+      await waitForText(page, /Die Sicherung ist erstellt/);
+    },
+  },
   { name: 'backup-restore-start', route: '/restore', options },
   {
     name: 'backup-restore-verified',
     route: '/restore',
     options,
+    prepare: (page) => pickBackup(page, FIXTURE),
+  },
+  {
+    name: 'backup-restore-archives',
+    route: '/restore',
+    options: { scenario: 'drafts', now },
     prepare: (page) => pickBackup(page, FIXTURE),
   },
   {

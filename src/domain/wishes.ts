@@ -56,13 +56,14 @@ export function sealWishes(cycle: Cycle, now: Date, random: RandomSource): Cycle
   if (wishes.status !== 'draft' || !isSealingOpen(cycle, now)) return cycle;
   if (wishes.drafts.some(({ text }) => getDraftError(text) !== null)) return cycle;
 
-  const encodedTexts = wishes.drafts.map(({ text }) => encodeWish(text.trim()));
+  const { drafts, ...keptFields } = wishes;
+  const encodedTexts = drafts.map(({ text }) => encodeWish(text.trim()));
   const { drawn, remaining } = drawWish(encodedTexts, random);
   return {
     ...cycle,
     wishes: {
+      ...keptFields,
       status: 'sealed',
-      carriedFromYear: wishes.carriedFromYear,
       sealedAt: now.toISOString(),
       unreleased: remaining,
       releases: [],

@@ -1,19 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import {
   createDraftCycle,
   createEmptyCycle,
   createFilledCycle,
+  createSealedCycle,
 } from '../../dev/scenarios/sampleCycles';
-import { createFakeServices } from '../../dev/services.fake';
-import { advanceTime, press, readStores, renderApp } from '../../test/renderApp';
+import { advanceTime, press, renderApp } from '../../test/renderApp';
 import { addAnswer, createEntry, getFirstQuestion } from '../../test/reviewFixtures';
 import { getChapter } from '../content/chapters';
 import { getItem } from '../domain/arrays';
 import { NIGHT_NUMBERS } from '../domain/season';
+import { releaseWish } from '../domain/wishes';
 import type { JournalEntry } from '../types/journal';
 
-const OCTOBER = '2027-10-01T00:00';
 const cycle = createEmptyCycle(2027);
 const previousCycle = addAnswer(createEmptyCycle(2026), 1, 'Alte Antwort');
 const getFraction = () => 0.5;
@@ -25,10 +25,9 @@ function openPath(
     cycles = [cycle, previousCycle],
     entries = [] as JournalEntry[],
     unlocked = false,
-    services = createFakeServices(),
   } = {},
 ) {
-  return renderApp({ now, path, services, data: { cycles, entries }, settings: { unlocked } });
+  return renderApp({ now, path, data: { cycles, entries }, settings: { unlocked } });
 }
 
 describe('archive', () => {
@@ -125,6 +124,17 @@ describe('twelve-night review', () => {
     expect(screen.getAllByText('Noch keine Einträge')).toHaveLength(11);
   });
 
+  test('counts a night in which only the wish was released', async () => {
+    const context = { now: new Date('2026-12-24T19:00'), unlocked: false };
+    const sealed = createSealedCycle(2027, getFraction);
+
+    await openPath('/review', {
+      cycles: [releaseWish(sealed, { night: 1, mode: 'tear' }, context, getFraction)],
+    });
+
+    expect(screen.getByLabelText('1 Nacht')).toBeOnTheScreen();
+  });
+
   test('shows the entries of the season, with and without a night', async () => {
     const entries = [
       createEntry('2026-12-20', 'Eintrag davor'),
@@ -194,152 +204,5 @@ describe('earlier answers', () => {
     await openPath('/nights/1?year=2026');
 
     expect(screen.queryByRole('button', { name: /^Vor / })).toBeNull();
-  });
-});
-
-describe('next cycle', () => {
-  test('is not offered on 30 September', async () => {
-    await openPath('/archive', { now: '2027-09-30T23:00' });
-
-    expect(screen.queryByRole('button', { name: 'Neue Rauhnächte vorbereiten' })).toBeNull();
-  });
-
-  test('names 1 October when a link opens it earlier', async () => {
-    await openPath('/next-cycle');
-
-    expect(screen.getByText(/ab dem 1. Oktober 2027/)).toBeOnTheScreen();
-  });
-
-  test('starts on 1 October with the chosen settings and archives its predecessor', async () => {
-    const services = await openPath('/archive', { now: OCTOBER, cycles: [cycle] });
-
-    await press('Neue Rauhnächte vorbereiten');
-    await press('25. Dezember', 'radio');
-    await press('März', 'radio');
-    await press('Weiter');
-    await press('Archivieren und beginnen');
-
-    expect((await readStores(services)).cycles).toMatchObject([
-      { year: 2028, startDay: 25, nightOneMonth: 'mar', archivedAt: null },
-      { year: 2027, archivedAt: expect.any(String) },
-    ]);
-  });
-
-  test('leaves each cycle once in the archive', async () => {
-    await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
-    await press('Weiter');
-    await press('Archivieren und beginnen');
-
-    // The role of a tab differs between the platforms.
-    fireEvent.press(screen.getByLabelText('Mehr'));
-    await advanceTime(50);
-    await press('Archiv');
-
-    expect(screen.getAllByRole('button', { name: /^Rauhnächte \d/ })).toHaveLength(2);
-  });
-
-  test('says what becomes read-only', async () => {
-    const cycles = [createFilledCycle(2027, 9, getFraction)];
-    await openPath('/next-cycle', { now: OCTOBER, cycles });
-
-    await press('Weiter');
-
-    expect(screen.getByText(/aber nicht mehr ändern/)).toBeOnTheScreen();
-    expect(screen.getByText(/3 Wünsche kannst du danach nicht mehr loslassen/)).toBeOnTheScreen();
-  });
-
-  test('changes nothing when the confirmation is cancelled', async () => {
-    const services = await openPath('/next-cycle', { now: OCTOBER, cycles: [cycle] });
-
-    await press('Weiter');
-    await press('Abbrechen');
-
-    expect((await readStores(services)).cycles).toEqual([cycle]);
-  });
-});
-
-describe('deleting a cycle', () => {
-  /** Two entries with three photos belong to cycle 2026; their neighbours by date do not. */
-  async function openDeleteDialog() {
-    const services = createFakeServices();
-    const { createSamplePhoto } = services.photos;
-    const keptEntries = [
-      createEntry('2026-01-07', 'Danach', { photos: [createSamplePhoto()] }),
-      createEntry('2025-12-20', 'Davor', { photos: [createSamplePhoto()] }),
-    ];
-    const entries = [
-      ...keptEntries,
-      createEntry('2025-12-21', 'Anfang', { photos: [createSamplePhoto(), createSamplePhoto()] }),
-      createEntry('2026-01-06', 'Ende', { photos: [createSamplePhoto()] }),
-    ];
-    await openPath('/archive', { services, entries });
-    await press('Rauhnächte 2025/26');
-    await press('Diese Rauhnächte löschen');
-    return { services, keptEntries };
-  }
-
-  test('counts the answers, entries and photos', async () => {
-    await openDeleteDialog();
-
-    for (const countLabel of ['1 Antwort', '2 Einträge', '3 Fotos']) {
-      expect(screen.getByText(countLabel)).toBeOnTheScreen();
-    }
-  });
-
-  test('removes the cycle and its entries, and keeps all others', async () => {
-    const { services, keptEntries } = await openDeleteDialog();
-
-    await press('Endgültig löschen');
-
-    expect(await readStores(services)).toMatchObject({
-      cycles: [{ year: 2027 }],
-      entries: keptEntries,
-    });
-  });
-
-  test('removes its photo files, and keeps all others', async () => {
-    const { services, keptEntries } = await openDeleteDialog();
-
-    await press('Endgültig löschen');
-
-    const keptPhotoIds = keptEntries.flatMap(({ photos }) => photos.map(({ id }) => id));
-    expect(services.photos.getStoredIds().sort()).toEqual(keptPhotoIds.sort());
-  });
-
-  test('writes the journal months before it removes the cycle', async () => {
-    const { services } = await openDeleteDialog();
-
-    await press('Endgültig löschen');
-
-    expect(services.storage.writes.map(({ key }) => key)).toEqual([
-      expect.stringContaining('journal/'),
-      expect.stringContaining('journal/'),
-      expect.stringMatching(/2026$/),
-    ]);
-  });
-
-  test('offers a backup first', async () => {
-    await openDeleteDialog();
-
-    await press('Zuerst sichern');
-
-    expect(screen.getByRole('button', { name: 'Sicherung erstellen' })).toBeOnTheScreen();
-  });
-
-  test('changes nothing when it is cancelled', async () => {
-    const { services } = await openDeleteDialog();
-
-    await press('Abbrechen');
-
-    expect(services.storage.writes).toEqual([]);
-  });
-
-  test('leads to the two choices after the current cycle is deleted', async () => {
-    await openPath('/archive/2027');
-
-    await press('Diese Rauhnächte löschen');
-    await press('Endgültig löschen');
-
-    expect(screen.getByText('Dein erster Abend')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { seedStorage } from '../../dev/scenarios/seedStorage';
 import { createFakeServices } from '../../dev/services.fake';
-import { startStores } from '../../test/backupDevice';
+import { launchStores } from '../../test/storeHarness';
 import { formatKey } from '../storage/keys';
 import { createAppLockStore, LOCK_TIMEOUT_MS, SYSTEM_DIALOG_TIMEOUT_MS } from './appLockStore';
 import { trackSystemDialogs } from './trackSystemDialogs';
@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 /** Starts the lock. Its first prompt succeeds, and every later one fails. */
 async function startLock({ appLock = true, device = createFakeServices() } = {}) {
   if (appLock) await seedStorage(device, {}, { appLock });
-  const stores = await startStores(device);
+  const stores = await launchStores(device);
   const store = createAppLockStore(device, stores);
   const lock = store.getState();
   const setAppState = async (appState) => {

@@ -92,6 +92,18 @@ test('sealing drafts that were carried over leaves their text nowhere in storage
   expect([...storage.values.values()].join()).not.toContain('Testwunsch');
 });
 
+test('sealing a carried-over draft after an edit leaves its first version nowhere in storage', async () => {
+  const { cycles, stores, storage } = await setUpCycles(OCTOBER, [createDraftCycle(2027, 13)]);
+  cycles.startCycle(CHOICES);
+  const actions = stores.getCycleActions(2028);
+
+  actions.setWishDraft(0, 'Testwunsch 1!');
+  actions.sealWishes();
+  await flushPromises();
+
+  expect([...storage.values.values()].join()).not.toContain('Testwunsch');
+});
+
 test('a double release writes the key of its cycle once, and no other', async () => {
   const { stores, storage } = await setUpCycles(NIGHT_THREE, [SEALED]);
   const actions = stores.getCycleActions(2027);

@@ -14,10 +14,9 @@ import {
   readDevice,
   readPhotoFiles,
   restoreBackupBytes,
-  startStores,
 } from '../../test/backupDevice';
 import { readStores } from '../../test/readStores';
-import { listInterruptedStates } from '../../test/storeHarness';
+import { listInterruptedStates, launchStores } from '../../test/storeHarness';
 import { MAX_BOARD_ITEMS } from '../constants/limits';
 import { createSequence } from '../domain/arrays';
 import { formatKey } from '../storage/keys';
@@ -132,11 +131,12 @@ describe('a backup of 2027 on a phone whose onboarding has started 2028', () => 
   });
 
   test('leaves the empty cycle if it holds only an archived one', async () => {
-    const archived = { ...SEALED, archivedAt: LATER };
+    const source = await createDevice({ cycles: [SEALED, createEmptyCycle(2028)] });
+    const target = await createNewPhone(JANUARY);
 
-    const { cycles } = await restoreFrom({ cycles: [archived] }, await createNewPhone(JANUARY));
+    await restoreBackupBytes(target, await createBackupBytes(source, { year: 2027 }));
 
-    expect(cycles).toMatchObject([{ year: 2028 }, ARCHIVED]);
+    expect((await readStores(target)).cycles).toMatchObject([{ year: 2028 }, ARCHIVED]);
   });
 });
 
@@ -218,7 +218,7 @@ test('a cancelled restore leaves no record and no file', async () => {
   const backup = await readBackupBytes(target, bytes);
 
   await expect(
-    restoreBackup(await startStores(target), target, backup, { signal: AbortSignal.abort() }),
+    restoreBackup(await launchStores(target), target, backup, { signal: AbortSignal.abort() }),
   ).rejects.toMatchObject({ code: 'cancelled' });
 
   expect(await readDevice(target)).toEqual(await readDevice(await createDevice()));

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listPhotoIds } from '../../domain/backupData';
 import { formatSeason } from '../../domain/format';
 import { formatCount } from '../../domain/text';
-import { spacing } from '../../theme';
 import type { BackupData } from '../../types/backup';
 import { AppText, Card, CardCaption } from '../common';
+import { CountRow } from '../review/CountRow';
 
 interface BackupSummaryCardProps {
   caption: string;
@@ -31,27 +30,16 @@ export function BackupSummaryCard({
   data,
   missingPhotoCount = 0,
 }: BackupSummaryCardProps): ReactElement {
-  const totals = [
-    [data.cycles.length, 'Jahr', 'Jahre'],
-    [data.entries.length, 'Eintrag', 'Einträge'],
-    [listPhotoIds(data).length - missingPhotoCount, 'Foto', 'Fotos'],
-  ] as const;
+  const counts = [
+    { count: data.cycles.length, singular: 'Jahr', plural: 'Jahre' },
+    { count: data.entries.length, singular: 'Eintrag', plural: 'Einträge' },
+    { count: listPhotoIds(data).length - missingPhotoCount, singular: 'Foto', plural: 'Fotos' },
+  ];
   const details = formatDetails(data);
   return (
     <Card>
       <CardCaption icon="archive-outline" label={caption} />
-      <View style={styles.totals}>
-        {totals.map(([count, singular, plural]) => (
-          <View key={plural} accessible aria-label={formatCount(count, singular, plural)}>
-            <AppText variant="numeral" centered>
-              {count.toLocaleString('de-DE')}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" centered>
-              {count === 1 ? singular : plural}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <CountRow counts={counts} />
       {details !== '' && (
         <AppText variant="label" color="textSecondary" centered>
           {details}
@@ -60,12 +48,3 @@ export function BackupSummaryCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    gap: spacing.md,
-  },
-});

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createFakeServices } from '../../../dev/services.fake';
 import {
   advanceTime,
@@ -50,6 +50,14 @@ test('a deep link waits beneath the lock', async () => {
   await unlock(services);
 
   expect(screen.getByLabelText('Dein Eintrag')).toBeVisible();
+});
+
+test('a failed unlock is announced', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await startLocked();
+
+  expect(announce).toHaveBeenCalledWith(expect.stringContaining('noch gesperrt'));
 });
 
 test('a tapped reminder waits beneath the lock', async () => {

@@ -63,8 +63,8 @@ function mergeDrafts(first: DraftWishes, second: DraftWishes, context: MergeCont
     );
   });
   const years = [first, second].flatMap(({ carriedFromYear }) => carriedFromYear ?? []);
-  const carriedFromYear = years.length > 0 ? Math.min(...years) : undefined;
-  return { status: 'draft', carriedFromYear, drafts };
+  if (years.length === 0) return { status: 'draft', drafts };
+  return { status: 'draft', carriedFromYear: Math.min(...years), drafts };
 }
 
 /** Only unrelated drafts go to the journal. The others would reveal what is sealed. */

@@ -6,7 +6,7 @@ export const BILLING_OUTCOMES = ['succeed', 'cancel', 'pending', 'timeout', 'fai
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export const PRICE_OUTCOMES = ['succeed', 'timeout', 'fail'] as const;
-export type PriceOutcome = (typeof PRICE_OUTCOMES)[number];
+type PriceOutcome = (typeof PRICE_OUTCOMES)[number];
 
 export interface FakeBilling extends Billing {
   /**

@@ -2,13 +2,20 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { writeContactSheet } from './support/contactSheet';
-import { DEVICES, openApp, type PageOptions, type Preview, startPreview } from './support/preview';
+import {
+  DEVICES,
+  openApp,
+  type PageOptions,
+  type Preview,
+  startPreview,
+  waitUntilSettled,
+} from './support/preview';
 import { ROOT_DIRECTORY } from './support/runExpo';
 import type { Shot } from './support/shot';
 
 const SHOT_DIRECTORY = path.join(__dirname, 'screenshots');
 const SHOTS_PER_SHEET = 5;
-const SETTLE_DELAY_MS = 500;
+const PAGES_PER_SERIES = 2;
 
 const { values: flags } = parseArgs({
   options: {
@@ -42,7 +49,7 @@ async function takeShot(
   await openApp(page, shot.route, shot.options)
     .then(() => shot.prepare?.(page))
     .catch(reportError);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await waitUntilSettled(page);
   await page.screenshot({ path: outputPath });
   await page.close();
 }
@@ -58,7 +65,13 @@ async function takeSeries(
   const getPath = (name: string): string => path.join(outputDirectory, `${name}.png`);
   const options = { device: DEVICES[deviceName], colorScheme, deviceScaleFactor: +flags.scale };
 
-  for (const shot of shots) await takeShot(preview, shot, options, getPath(shot.name));
+  // The loops share one iterator, so one page renders while another waits to settle.
+  const remainingShots = shots.values();
+  await Promise.all(
+    Array.from({ length: PAGES_PER_SERIES }, async () => {
+      for (const shot of remainingShots) await takeShot(preview, shot, options, getPath(shot.name));
+    }),
+  );
 
   const pathsByHeight = shots
     .toSorted((first, second) => (first.height ?? 0) - (second.height ?? 0))

@@ -5,10 +5,11 @@ const PHONE_STYLES = `
   html { background: #39423e; }
   body { max-width: ${MAX_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
   textarea { field-sizing: content; }
+  :has(> input[role='switch']) > :nth-child(2) { background-color: white !important; }
   * { scrollbar-width: none; }
 `;
 
-/** Shows the app in a column as wide as a large phone, with text fields that grow. */
+/** Shows the app in a column as wide as a large phone, with growing text fields and white switch thumbs. */
 export function imitatePhone(): void {
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),

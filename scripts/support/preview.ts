@@ -29,6 +29,7 @@ export interface Preview {
 }
 
 const ACTION_TIMEOUT_MS = 20_000;
+const SETTLE_DELAY_MS = 500;
 
 export function launchChromium(): Promise<Browser> {
   const executablePath =
@@ -72,6 +73,11 @@ export async function openApp(page: Page, route: string, options: DevOptions = {
   const separator = route.includes('?') ? '&' : '?';
   await page.goto(`${route}${separator}${new URLSearchParams(options)}`);
   await page.getByRole('heading').filter({ visible: true }).first().waitFor();
+}
+
+/** Waits for animations and deferred content. */
+export async function waitUntilSettled(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {

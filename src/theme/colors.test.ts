@@ -1,15 +1,5 @@
+import { TEXT_COLOR_PAIRS } from '../../test/textColorPairs';
 import { darkColors, fixedColors, lightColors } from './colors';
-
-const TEXT_TOKENS = ['text', 'textSecondary', 'primary', 'accent', 'error'];
-const GROUND_TOKENS = ['background', 'surface', 'primaryTint', 'accentTint', 'errorTint'];
-
-const TEXT_PAIRS = [
-  ...TEXT_TOKENS.flatMap((text) => GROUND_TOKENS.map((ground) => [text, ground])),
-  ['onPrimary', 'primary'],
-  ['onPrimary', 'error'],
-  ['onPrimary', 'accent'],
-  ['text', 'border'],
-];
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((start) => {
@@ -28,16 +18,16 @@ describe.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('the %s theme', (_, colors) => {
-  test.each(TEXT_PAIRS)('%s on %s reaches 4.5:1', (text, ground) => {
-    expect(getContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);
+  test.each(TEXT_COLOR_PAIRS)('%s on %s reaches 4.5:1', (text, background) => {
+    expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(['background', 'surface'])('the outline on %s reaches 3:1', (ground) => {
-    expect(getContrast(colors.outline, colors[ground])).toBeGreaterThanOrEqual(3);
+  test.each(['background', 'surface'])('the outline on %s reaches 3:1', (background) => {
+    expect(getContrast(colors.outline, colors[background])).toBeGreaterThanOrEqual(3);
   });
 
-  test.each(['background', 'surface'])('gold shapes on %s reach 3:1', (ground) => {
-    expect(getContrast(fixedColors.gold, colors[ground])).toBeGreaterThanOrEqual(3);
+  test.each(['background', 'surface'])('gold shapes on %s reach 3:1', (background) => {
+    expect(getContrast(fixedColors.gold, colors[background])).toBeGreaterThanOrEqual(3);
   });
 });
 

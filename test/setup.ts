@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -24,5 +25,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// An icon that mounts before its font has loaded updates outside of `act`.
+beforeAll(() => Ionicons.loadFont());
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.clearAllTimers());

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 interface ButtonProps {
   label: string;

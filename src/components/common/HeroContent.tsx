@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     overflow: 'hidden',
-    boxShadow: shadows.floating,
+    boxShadow: shadows.card,
     pointerEvents: 'none',
   },
 });

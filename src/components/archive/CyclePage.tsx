@@ -3,7 +3,15 @@ import { getNightImages } from '../../content/images';
 import { formatSeason } from '../../domain/format';
 import { useSeasonEntries } from '../../hooks/useCycleEntries';
 import type { Cycle } from '../../types/cycle';
-import { Card, HeroScreen, HeroTitle, ListGroup, ListRow, LoadingState } from '../common';
+import {
+  Card,
+  DeferredChildren,
+  HeroScreen,
+  HeroTitle,
+  ListGroup,
+  ListRow,
+  LoadingState,
+} from '../common';
 import { CycleExportGroup } from '../export/CycleExportGroup';
 import { CycleSummaryCard } from '../review/CycleSummaryCard';
 import { ArchivedDrafts } from './ArchivedDrafts';
@@ -29,18 +37,20 @@ export function CyclePage({ cycle }: { cycle: Cycle }): ReactElement {
         </Card>
       )}
       <NightStrip cycle={cycle} />
-      <CycleReadingGroup cycle={cycle} />
-      <CycleExportGroup cycle={cycle} />
-      <ArchivedDrafts cycle={cycle} />
-      <ListGroup>
-        <ListRow
-          icon="trash-outline"
-          label="Diese Rauhnächte löschen"
-          destructive
-          disabled={!entries}
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      </ListGroup>
+      <DeferredChildren initialCount={0}>
+        <CycleReadingGroup cycle={cycle} />
+        <CycleExportGroup cycle={cycle} />
+        <ArchivedDrafts cycle={cycle} />
+        <ListGroup>
+          <ListRow
+            icon="trash-outline"
+            label="Diese Rauhnächte löschen"
+            destructive
+            disabled={!entries}
+            onPress={() => setIsDeleteDialogOpen(true)}
+          />
+        </ListGroup>
+      </DeferredChildren>
       {isDeleteDialogOpen && entries && (
         <DeleteCycleDialog
           cycle={cycle}

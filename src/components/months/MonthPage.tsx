@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { NIGHT_COUNT } from '../../constants/limits';
 import { getChapter } from '../../content/chapters';
@@ -12,7 +12,15 @@ import { useSetting } from '../../hooks/useSettings';
 import type { RootStackParamList } from '../../navigation/types';
 import { spacing } from '../../theme';
 import type { Cycle } from '../../types/cycle';
-import { AppText, Card, CardCaption, HeroScreen, HeroTitle, OriginTag } from '../common';
+import {
+  AppText,
+  Card,
+  CardCaption,
+  DeferredChildren,
+  HeroScreen,
+  HeroTitle,
+  OriginTag,
+} from '../common';
 import { LockedFeatureCard } from './LockedFeatureCard';
 import { MonthJournal } from './MonthJournal';
 import { MonthNightCard } from './MonthNightCard';
@@ -52,7 +60,7 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
         />
       </Card>
       {/* The key saves typed text and resets the entry list when the month changes. */}
-      <Fragment key={monthKey}>
+      <DeferredChildren key={monthKey} initialCount={2}>
         {unlocked ? (
           <MonthNightCard cycle={cycle} night={night} />
         ) : (
@@ -79,7 +87,7 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
           <AppText variant="story">{meaning}</AppText>
         </Card>
         {unlocked && <MonthJournal month={month} monthKey={monthKey} />}
-      </Fragment>
+      </DeferredChildren>
     </HeroScreen>
   );
 }

@@ -81,7 +81,7 @@ export const SHOTS: Shot[] = [
       await restartWithValues(page, '/backup', createOversizedJournal());
       await pressButton(page, 'Sicherung erstellen');
       await pressButton(page, 'Jahr 2025 sichern');
-      await waitForText(page, /Die Sicherung ist erstellt/);
+      await waitForText(page, /Die Datei für 2025 ist erstellt/);
     },
   },
   { name: 'backup-restore-start', route: '/restore', options },

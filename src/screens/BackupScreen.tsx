@@ -18,6 +18,7 @@ import {
 } from '../components/common';
 import { ILLUSTRATIONS } from '../content/images';
 import { listYears } from '../domain/backupData';
+import { formatCount } from '../domain/text';
 import { useBackupCreation } from '../hooks/useBackupCreation';
 import { useBackupData } from '../hooks/useBackupData';
 import { useSetting } from '../hooks/useSettings';
@@ -30,6 +31,11 @@ export function BackupScreen(): ReactElement {
   const lastBackupAt = useSetting('lastBackupAt');
   const scrollRef = useRef<ScrollContentRef>(null);
   const isRunning = percent !== null;
+  const sharedYearCount = new Set(sharedYears).size;
+  const statusText =
+    sharedYears && sharedYearCount < years.length
+      ? `${sharedYearCount} von ${formatCount(years.length, 'Jahr', 'Jahren')} gesichert`
+      : formatLastBackup(lastBackupAt);
 
   useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [outcome, sharedYears]);
 
@@ -43,7 +49,7 @@ export function BackupScreen(): ReactElement {
         ) : (
           <>
             <AppText variant="caption" color="textSecondary" centered style={styles.lastBackup}>
-              {formatLastBackup(lastBackupAt)}
+              {statusText}
             </AppText>
             {!sharedYears && (
               <Button
@@ -67,7 +73,8 @@ export function BackupScreen(): ReactElement {
         }
       />
       {outcome && <CreationOutcomeNotice outcome={outcome} />}
-      <UnreadableDataNotice />
+      {/* The outcome of a shared backup already names the unreadable values. */}
+      {outcome?.status !== 'shared' && <UnreadableDataNotice />}
       {sharedYears && (
         <ListGroup>
           {years.map((year) => (
@@ -75,7 +82,7 @@ export function BackupScreen(): ReactElement {
               key={year}
               icon={sharedYears.includes(year) ? 'checkmark' : 'share-outline'}
               label={`Jahr ${year} sichern`}
-              detail={sharedYears.includes(year) ? 'Erstellt' : 'Noch offen'}
+              detail={sharedYears.includes(year) ? 'Erstellt' : 'Noch nicht erstellt'}
               disabled={isRunning}
               onPress={() => create(year)}
             />

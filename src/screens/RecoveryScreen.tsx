@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import Toast from 'react-native-toast-message';
 import { PageIntro } from '../components/backup/PageIntro';
 import { describePartition, UNREADABLE_REASON_TEXTS } from '../components/backup/unreadableTexts';
@@ -30,11 +30,6 @@ export function RecoveryScreen(): ReactElement {
   const values = useUnreadableValues();
   const { isSharing, shareFile } = useFileShare();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-
-  // The list says more than the toast that announces the values found while loading.
-  useEffect(() => {
-    if (isLoaded) Toast.hide();
-  }, [isLoaded]);
 
   const handleExport = async (): Promise<void> => {
     let isIncomplete = false;

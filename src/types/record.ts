@@ -16,7 +16,7 @@ function isDayWithinMonth(date: string): boolean {
 export const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(isDayWithinMonth));
 
 /** An instant as written by `Date.toISOString`, so that string order is time order. */
-export const instantSchema = v.pipe(v.string(), v.isoTimestamp());
+export const instantSchema = v.pipe(v.string(), v.isoTimestamp(), v.includes('T'), v.endsWith('Z'));
 
 export const nightNumberSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12));
 

@@ -25,10 +25,12 @@ export function CreationOutcomeNotice({ outcome }: { outcome: CreationOutcome })
   if (incompleteness) {
     return <Notice icon="alert-circle-outline" tone="error" text={incompleteness} />;
   }
+  const { year } = outcome.manifest;
+  const subject = year === null ? 'Die Sicherung' : `Die Datei für ${year}`;
   return (
     <Notice
       icon="checkmark-circle-outline"
-      text="Die Sicherung ist erstellt. Sieh kurz nach, ob sie am gewählten Ort angekommen ist."
+      text={`${subject} ist erstellt. Sieh kurz nach, ob sie am gewählten Ort angekommen ist.`}
     />
   );
 }

@@ -123,6 +123,12 @@ test.each([
   ['a missing photo', 'damaged', () => removeFile('photos/p.jpg')],
   ['invalid JSON', 'damaged', () => replaceText(JOURNAL_PATH, /]$/, '')],
   ['a photo id that names a path', 'damaged', () => replaceText(JOURNAL_PATH, '"p"', '"../p"')],
+  [
+    'an unknown partition name',
+    'damaged',
+    () => replaceText('zwoelfnacht.json', 'journal/', 'Journal/'),
+  ],
+  ['an instant with an offset', 'damaged', () => replaceText(JOURNAL_PATH, 'Z"', '+01:00"')],
   ['a wrong CRC', 'damaged', () => patchCentralHeader(original, 'photos/p.jpg', 16, 0)],
   [
     'an entry that inflates beyond its declared size',

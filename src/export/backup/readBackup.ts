@@ -64,8 +64,10 @@ async function readData(
   options: TaskOptions,
 ): Promise<BackupData> {
   const partitionNames = [...new Set(manifest.partitionNames)];
+  const unreadNames = new Set(partitionNames);
 
   function readPartition<Value>(partition: Partition<Value>): { value: Value; size: number } {
+    unreadNames.delete(partition.name);
     const bytes = readFile(getPartitionPath(partition.name));
     const value = decodeValue(partition, strFromU8(bytes), manifest.version);
     if (value === null) {
@@ -85,13 +87,18 @@ async function readData(
     return values;
   }
 
-  return {
+  const data = {
     settings: readPartition(SETTINGS_PARTITION).value,
     board: readPartition(BOARD_PARTITION).value,
     cycles: await readFamily(CYCLE_FAMILY),
     entries: (await readFamily(JOURNAL_FAMILY)).flat(),
     cardNotes: (await readFamily(CARD_NOTE_FAMILY)).flat(),
   };
+  const [unknownName] = unreadNames;
+  if (unknownName !== undefined) {
+    throw new BackupError('damaged', `Partition "${unknownName}" is unknown`);
+  }
+  return data;
 }
 
 /** Verifies the whole file and changes nothing. Rejects with a `BackupError` that names the cause. */

@@ -4,7 +4,7 @@ import { NEVER_UPDATED } from '../types/record';
 import type { Settings } from '../types/settings';
 import { isBlank } from './text';
 
-export type PortableSettings = Pick<
+type PortableSettings = Pick<
   Settings,
   'theme' | 'haptics' | 'cardSeed' | 'cardTurnedOn' | 'lastBackupAt'
 >;

@@ -60,6 +60,12 @@ describe('archive', () => {
     expect(screen.getAllByText(/Testwunsch/)).toHaveLength(2);
   });
 
+  test('does not invite writing in an empty archived cycle', async () => {
+    await openPath('/archive/2026', { cycles: [cycle, createEmptyCycle(2026)] });
+
+    expect(screen.getByText('Aus diesen Nächten gibt es keine Einträge.')).toBeOnTheScreen();
+  });
+
   test('shows no text of sealed wishes', async () => {
     await openPath('/archive/2026', { cycles: [cycle, createFilledCycle(2026, 2, getFraction)] });
 

@@ -8,7 +8,7 @@ import {
 } from './valueParts';
 
 /** Writes values of any size. Each call is atomic under interruption, and can be repeated. */
-export interface ValueWriter {
+interface ValueWriter {
   /** The keys of the parts that may be stored for `key`, obsolete ones included. */
   listPartKeys(key: string): string[];
   writeValue(key: string, json: string): Promise<void>;

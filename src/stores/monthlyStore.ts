@@ -4,7 +4,7 @@ import { mergeById } from '../domain/merge/conflicts';
 import type { PartitionFamily } from '../storage/partitions';
 import type { Repository } from '../storage/repository';
 
-export interface DatedRecord {
+interface DatedRecord {
   id: string;
   date: string;
   updatedAt: string;

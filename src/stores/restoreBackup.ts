@@ -10,7 +10,7 @@ import type { JournalEntry } from '../types/journal';
 import { loadBackupData } from './createBackup';
 import type { Stores } from './createStores';
 
-export interface RestoreServices {
+interface RestoreServices {
   clock: Services['clock'];
   fileSystem: Pick<Services['fileSystem'], 'openReader'>;
   photos: Pick<Services['photos'], 'exists' | 'writeBytes' | 'remove'>;

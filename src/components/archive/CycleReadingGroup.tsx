@@ -14,7 +14,7 @@ export function CycleReadingGroup({ cycle }: { cycle: Cycle }): ReactElement {
       <ListRow
         icon="moon-outline"
         label="Rückblick auf die Nächte"
-        detail="Deine Worte aus zwölf Nächten"
+        detail="Was du notiert hast"
         onPress={() => navigation.navigate('Review', { year })}
       />
       {cycle.wishes.status === 'sealed' && (

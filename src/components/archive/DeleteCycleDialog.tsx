@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useStores } from '../../contexts/AppContext';
 import { formatCycleCounts } from '../../domain/cycleText';
@@ -51,22 +50,15 @@ export function DeleteCycleDialog({
       onConfirm={() => void handleDelete()}
       onCancel={onDismiss}
     >
-      <View>
-        {formatCycleCounts(cycle, entries).map((countLabel) => (
-          <AppText key={countLabel} variant="bodyStrong">
-            {countLabel}
-          </AppText>
-        ))}
-      </View>
+      <AppText variant="bodyStrong">{formatCycleCounts(cycle, entries).join(', ')}</AppText>
       <AppText variant="label" color="textSecondary">
-        Es geht um die Einträge vom 21. Dezember bis 6. Januar. Das übrige Journal, das Visionboard
-        und deine Gedanken zu den Karten bleiben.
+        Gemeint sind die Einträge vom 21. Dezember bis 6. Januar. Alles andere bleibt.
       </AppText>
       {hasSeasonBegun && (
         <Notice
           icon="mail-outline"
           tone="accent"
-          text="Die erste Nacht hat begonnen. Neue Wünsche kannst du in diesen Rauhnächten nicht mehr versiegeln."
+          text="Neue Wünsche kannst du in diesem Winter nicht mehr versiegeln."
         />
       )}
       <Button label="Zuerst sichern" variant="secondary" onPress={handleBackup} />

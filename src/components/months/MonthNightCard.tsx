@@ -32,7 +32,9 @@ export function MonthNightCard({ cycle, night }: MonthNightCardProps): ReactElem
       <AnswerList answers={answers} />
       {isOpen && answers.length === 0 && (
         <AppText variant="label" color="textSecondary" centered>
-          Zu dieser Nacht gibt es noch keine Antworten.
+          {cycle.archivedAt === null
+            ? 'Zu dieser Nacht gibt es noch keine Antworten.'
+            : 'Zu dieser Nacht gibt es keine Antworten.'}
         </AppText>
       )}
       {!isOpen && (

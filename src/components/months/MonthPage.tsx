@@ -81,7 +81,7 @@ export function MonthPage({ cycle, month }: MonthPageProps): ReactElement {
         <Card>
           <CardCaption
             icon="book-outline"
-            label="Monatsname"
+            label={`„${oldName}“`}
             accessory={<OriginTag origin={origin} />}
           />
           <AppText variant="story">{meaning}</AppText>

@@ -27,7 +27,9 @@ export function CycleSummaryCard({ cycle, entryCount }: CycleSummaryCardProps): 
       <CardCaption icon="moon-outline" label={formatCycleDates(cycle)} />
       {counts.every(({ count }) => count === 0) ? (
         <AppText color="textSecondary" centered>
-          Was du in den zwölf Nächten schreibst, findest du hier wieder.
+          {cycle.archivedAt === null
+            ? 'Was du in den zwölf Nächten schreibst, findest du hier wieder.'
+            : 'Aus diesen Nächten gibt es keine Einträge.'}
         </AppText>
       ) : (
         <CountRow counts={counts} />

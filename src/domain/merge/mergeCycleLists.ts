@@ -7,7 +7,7 @@ import type { MergeResult } from './conflicts';
 import { mergeCycles } from './mergeCycles';
 
 /** What a restore changes beyond adding, for the user to know before confirming. */
-export interface RestoreEffects {
+interface RestoreEffects {
   /** The year of the current cycle of either side that goes to the archive, or null. */
   archivedYear: number | null;
   replacesDrafts: boolean;

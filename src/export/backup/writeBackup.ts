@@ -28,7 +28,7 @@ export interface BackupFile {
   manifest: Manifest;
 }
 
-export type BackupDetails = Pick<Manifest, 'createdAt' | 'year' | 'unreadableValueCount'>;
+type BackupDetails = Pick<Manifest, 'createdAt' | 'year' | 'unreadableValueCount'>;
 
 export interface WriteOptions extends TaskOptions {
   limits?: BackupLimits;

@@ -10,7 +10,7 @@ import type { CyclePdfAssets, PdfAssets, PrintPhotos } from './pdfAssets';
 type AssetReader = Pick<FileSystem, 'readAssetAsBase64'>;
 type PhotoReader = Pick<Photos, 'readBase64ForPrint' | 'readBytes'>;
 
-export interface PhotoLoadOptions {
+interface PhotoLoadOptions {
   signal: AbortSignal;
   /** Called before each photo, with its position counted from 1. */
   onProgress(photoNumber: number, photoCount: number): void;

@@ -1,4 +1,4 @@
-import { getCountdownParts } from './countdown';
+import { describeCountdown, getCountdownParts } from './countdown';
 
 test.each([
   [2 * 86_400_000 + 3_660_000, '2 Tage 1 Stunde 1 Minute'],
@@ -10,4 +10,12 @@ test.each([
   const parts = getCountdownParts(remainingMs);
 
   expect(parts.map(({ count, unit }) => `${count} ${unit}`).join(' ')).toBe(expected);
+});
+
+test.each([
+  [2 * 86_400_000 + 3_660_000, 'Noch 2 Tage und 1 Stunde'],
+  [545_000, 'Noch 9 Minuten'],
+  [59_000, 'Noch weniger als eine Minute'],
+])('%i ms are spoken as "%s"', (remainingMs, expected) => {
+  expect(describeCountdown(getCountdownParts(remainingMs))).toBe(expected);
 });

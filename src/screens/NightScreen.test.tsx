@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import {
   advanceTime,
   press,
@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../../test/renderApp';
 import { getChapter } from '../content/chapters';
+import { sizes, spacing } from '../theme';
 
 function openNight(night, now, settings = {}) {
   return renderApp({ now, scenario: 'sealed', settings, path: `/nights/${night}` });
@@ -78,6 +79,14 @@ describe('an open night', () => {
     expect(screen.getByLabelText(FIRST_QUESTION)).toBeEnabled();
   });
 
+  test('says after closing that more can be added', async () => {
+    await openNight(1, '2026-12-24T19:00');
+
+    await press('Nacht abschließen');
+
+    expect(screen.getByText(/später noch etwas ergänzen/)).toBeOnTheScreen();
+  });
+
   test('counts as caught up when it is closed after the next 18:00', async () => {
     await openNight(1, '2026-12-25T18:01');
 
@@ -144,6 +153,63 @@ describe('night 2 without the purchase', () => {
   });
 });
 
+test.each([
+  ['2026-12-27T12:00', 'ab 1. Jan.'],
+  ['2027-01-01T12:00', 'ab 18:00'],
+])('the fields of night 9 are labelled at %s with "%s"', async (now, expectedLabel) => {
+  await openNight(9, now, { unlocked: true });
+
+  expect(screen.getByLabelText(getChapter(9).questions[0].text)).toHaveProp(
+    'placeholder',
+    expectedLabel,
+  );
+});
+
+describe('a section link', () => {
+  const { story, ritual, questions } = getChapter(2);
+
+  test.each([
+    ['Zur Geschichte', true, story.title],
+    ['Zum Ritual', true, ritual.title],
+    ['Zu den Fragen', true, questions[0].text],
+    ['Zum Ritual', false, 'Mit der Freischaltung'],
+    ['Zu den Fragen', false, 'Mit der Freischaltung'],
+  ])('"%s" scrolls to its section when unlocked is %s', async (label, unlocked, sectionText) => {
+    await openNight(2, '2026-12-25T19:00', { unlocked });
+    const section = screen.getByText(sectionText, { includeHiddenElements: true });
+    fireEvent(section, 'layout', { nativeEvent: { layout: { y: 3000 } } });
+
+    await press(label);
+
+    const [{ y }] = jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall;
+    expect(y).toBe(3000 - sizes.headerHeight - spacing.md);
+  });
+
+  test('is not offered for a story that cannot be read yet', async () => {
+    await openNight(2, '2026-12-25T12:00');
+
+    expect(screen.queryByRole('button', { name: 'Zur Geschichte' })).toBeNull();
+  });
+});
+
+describe('the night sheet row', () => {
+  test('opens the sheet of night 1 without the purchase', async () => {
+    await openNight(1, '2026-12-24T19:00');
+
+    await press('Nachtblatt');
+
+    expect(getButton(/PDF/)).toBeOnTheScreen();
+  });
+
+  test('leads from night 2 to the purchase', async () => {
+    await openNight(2, '2026-12-25T19:00');
+
+    await press('Nachtblatt');
+
+    expect(getButton('Kauf wiederherstellen')).toBeOnTheScreen();
+  });
+});
+
 describe('the pager', () => {
   test('moves to the next night by swiping', async () => {
     await openNight(3, '2026-12-26T19:00');
@@ -173,21 +239,5 @@ describe('the pager', () => {
     await openNight(99, '2026-12-26T19:00');
 
     expect(screen.getByText('12 von 12')).toBeOnTheScreen();
-  });
-});
-
-describe('the grid', () => {
-  test('names date, month, main night, moon and state of a night', async () => {
-    await renderApp({ now: '2026-12-26T19:00', scenario: 'midSeason', path: '/nights' });
-
-    expect(
-      getButton('Erste Nacht, Hartung, 24. Dezember, Christnacht, Vollmond, abgeschlossen'),
-    ).toBeOnTheScreen();
-  });
-
-  test('names the main night that the twelve do not cover', async () => {
-    await renderApp({ now: '2026-12-26T19:00', scenario: 'sealed', path: '/nights' });
-
-    expect(getButton('Perchtennacht')).toHaveTextContent(/5\. Januar/);
   });
 });

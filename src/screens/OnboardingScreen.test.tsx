@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, readStores, renderApp, restartApp } from '../../test/renderApp';
+import { advanceTime, press, readStores, renderApp, restartApp } from '../../test/renderApp';
 
 async function finishOnboarding() {
   await press('Weiter');
@@ -32,6 +32,36 @@ test('preselects 25 December while only that start allows sealing', async () => 
   await press('Weiter');
 
   expect(screen.getByRole('radio', { name: '25. Dezember' })).toBeChecked();
+});
+
+test('moves the preselection to 25 December when 18:00 passes on screen', async () => {
+  await renderApp({ now: '2026-12-24T17:59:50' });
+  await press('Weiter');
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('radio', { name: '25. Dezember' })).toBeChecked();
+});
+
+test.each([
+  ['2026-12-24T17:50', /müssen dann heute bis 18:00 versiegelt sein/],
+  ['2026-12-24T19:00', /ist es dann zu spät/],
+  ['2026-12-27T14:00', /Die Rauhnächte haben schon begonnen/],
+])('explains the sealing deadline at %s', async (now, expectedText) => {
+  await renderApp({ now });
+
+  await press('Weiter');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('starts at the two choices after the only cycle is deleted', async () => {
+  await renderApp({ now: '2026-12-29T19:00', scenario: 'midSeason', path: '/archive/2027' });
+
+  await press('Diese Rauhnächte löschen');
+  await press('Endgültig löschen');
+
+  expect(screen.getByLabelText('Schritt 2 von 3')).toBeOnTheScreen();
 });
 
 test('is not shown again after a restart', async () => {

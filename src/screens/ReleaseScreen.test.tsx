@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime, press, readStores, renderApp, restartApp } from '../../test/renderApp';
 import { BURN_DURATION_MS } from '../components/release/BurningSlip';
@@ -119,10 +120,34 @@ describe('burning', () => {
   });
 });
 
+describe('after the animation', () => {
+  async function finishTearing() {
+    const services = await openRelease();
+    await press('Zerreißen');
+    await advanceTime(TEAR_DURATION_MS);
+    return services;
+  }
+
+  test('the result is announced to screen readers', async () => {
+    await finishTearing();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Losgelassen');
+  });
+
+  test("a missed night's wish can be released at once", async () => {
+    const services = await finishTearing();
+
+    await press('Wunsch der ersten Nacht loslassen');
+    await press('Zerreißen');
+
+    expect(await readReleases(services)).toMatchObject([{ night: 3 }, { night: 1 }]);
+  });
+});
+
 test('names the opening time before the night is open', async () => {
   await openRelease('sealed', '2026-12-26T12:00');
 
-  expect(screen.getByText(/am 26\. Dezember ab 18:00/)).toBeOnTheScreen();
+  expect(screen.getByText(/ab dem 26\. Dezember, 18:00/)).toBeOnTheScreen();
 });
 
 test('leads someone who never sealed to the ritual with paper slips', async () => {

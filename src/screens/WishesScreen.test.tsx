@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { createDraftCycle } from '../../dev/scenarios/sampleCycles';
 import {
   advanceTime,
@@ -79,6 +80,7 @@ describe('sealing', () => {
     await advanceTime(11_000);
 
     expect(screen.queryByRole('button', { name: 'Wünsche versiegeln' })).toBeNull();
+    expect(screen.getByText(/Deine Entwürfe sind gespeichert/)).toBeOnTheScreen();
     expect(screen.getByText('Testwunsch 7')).toBeOnTheScreen();
   });
 });
@@ -104,6 +106,24 @@ describe('typing', () => {
     await restartApp(services, { path: '/wishes' });
 
     expect(screen.getAllByDisplayValue(/Entwurf/)).toHaveLength(7);
+  });
+
+  test('moves to the following field with "next"', async () => {
+    await openEditor(0);
+
+    fireEvent(screen.getByLabelText('Wunsch 5'), 'submitEditing');
+
+    const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
+    expect(focusedInput).toMatchObject({ props: { 'aria-label': 'Wunsch 6' } });
+  });
+
+  test('closes the keyboard after the thirteenth field', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openEditor(0);
+
+    fireEvent(screen.getByLabelText('Wunsch 13'), 'submitEditing');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('counts 279 letters and an emoji as 280, in counter and validation', async () => {
@@ -189,6 +209,17 @@ describe('the thirteenth wish', () => {
     await advanceTime(60_000);
 
     expect(screen.getByText(/^Testwunsch \d+$/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2026-12-15T12:00', /Schreib dreizehn Wünsche auf/],
+    ['2027-01-07T14:00', /ist der übrige dein dreizehnter/],
+  ])('is explained at %s to someone who has not sealed', async (now, expectedText) => {
+    const data = { cycles: [createDraftCycle(2027, 0)] };
+
+    await renderApp({ now, data, path: '/wishes/thirteenth' });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('stays open with its note when the clock is set back', async () => {

@@ -25,7 +25,10 @@ export function Firelight({ progress, slipWidth }: FirelightProps): ReactElement
     const offset = progress.get() / BURN_END_PROGRESS - 0.45;
     return {
       opacity: strength * (0.92 + 0.08 * Math.sin(progress.get() * 60)),
-      transform: [{ translateX: offset * slipWidth * 0.6 }, { translateY: -offset * slipWidth * 0.8 }],
+      transform: [
+        { translateX: offset * slipWidth * 0.6 },
+        { translateY: -offset * slipWidth * 0.8 },
+      ],
     };
   });
   const position = { left: slipWidth / 2 - radius, top: getSlipHeight(slipWidth) / 2 - radius };

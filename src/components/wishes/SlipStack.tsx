@@ -81,7 +81,10 @@ export function SlipStack({ width, playsSealing }: SlipStackProps): ReactElement
   const stackStyle = useAnimatedStyle(() => ({ transform: [{ scale: stackScale.get() }] }));
   const sealStyle = useAnimatedStyle(() => {
     const descent = interpolate(progress.get(), [SEAL_START, 1], [0, 1], 'clamp');
-    return { opacity: Math.min(2.5 * descent, 1), transform: [{ scale: 1.9 - 0.9 * descent ** 3 }] };
+    return {
+      opacity: Math.min(2.5 * descent, 1),
+      transform: [{ scale: 1.9 - 0.9 * descent ** 3 }],
+    };
   });
 
   return (
@@ -92,7 +95,13 @@ export function SlipStack({ width, playsSealing }: SlipStackProps): ReactElement
       style={[{ width, height }, stackStyle]}
     >
       {SLIP_ANGLES.map((degrees, index) => (
-        <StackedSlip key={degrees} width={width} index={index} degrees={degrees} progress={progress} />
+        <StackedSlip
+          key={degrees}
+          width={width}
+          index={index}
+          degrees={degrees}
+          progress={progress}
+        />
       ))}
       <Animated.View style={sealStyle}>
         <Svg width={width} height={height} viewBox={`0 0 ${SLIP_WIDTH} ${SLIP_HEIGHT}`}>

@@ -47,6 +47,18 @@ function readStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
+testFlow("a night's link scrolls to its questions", async (page) => {
+  await openApp(page, '/nights/1', { scenario: 'sealed', now: '2026-12-24T19:00' });
+
+  await pressButton(page, 'Zu den Fragen');
+
+  const field = page.getByRole('textbox', { name: getChapter(1).questions[0].text });
+  await page.waitForFunction(
+    (element) => element.getBoundingClientRect().bottom < innerHeight / 2,
+    await field.elementHandle(),
+  );
+});
+
 testFlow('a whole season runs from onboarding to the thirteenth wish', async (page) => {
   await openApp(page, '/', { now: '2026-12-20T10:00' });
   await finishOnboarding(page);

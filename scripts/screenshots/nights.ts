@@ -13,6 +13,15 @@ function scrollToText(text: string): Shot['prepare'] {
       .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
+const SCROLL_DURATION_MS = 1500;
+
+function pressSectionLink(label: string): Shot['prepare'] {
+  return async (page) => {
+    await pressButton(page, label);
+    await page.waitForTimeout(SCROLL_DURATION_MS);
+  };
+}
+
 export const SHOTS: Shot[] = [
   { name: 'nights-grid', route: '/nights', options: unlocked },
   {
@@ -53,19 +62,19 @@ export const SHOTS: Shot[] = [
     name: 'night-ritual',
     route: '/nights/3',
     options: unlocked,
-    prepare: (page) => pressButton(page, 'Zum Ritual'),
+    prepare: pressSectionLink('Zum Ritual'),
   },
   {
     name: 'night-answered',
     route: '/nights/2',
     options: unlocked,
-    prepare: (page) => pressButton(page, 'Zu den Fragen'),
+    prepare: pressSectionLink('Zu den Fragen'),
   },
   {
     name: 'night-paid',
     route: '/nights/3',
     options: free,
-    prepare: (page) => pressButton(page, 'Zum Ritual'),
+    prepare: pressSectionLink('Zum Ritual'),
   },
   {
     name: 'night-disabled',

@@ -185,6 +185,16 @@ describe('a section link', () => {
     expect(y).toBe(3000 - sizes.headerHeight - spacing.md);
   });
 
+  test('scrolls once its section is laid out if it is pressed before that', async () => {
+    await openNight(2, '2026-12-25T19:00', { unlocked: true });
+    await press('Zum Ritual');
+
+    fireEvent(screen.getByText(ritual.title), 'layout', { nativeEvent: { layout: { y: 2000 } } });
+
+    const [{ y }] = jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall;
+    expect(y).toBe(2000 - sizes.headerHeight - spacing.md);
+  });
+
   test('is not offered for a story that cannot be read yet', async () => {
     await openNight(2, '2026-12-25T12:00');
 

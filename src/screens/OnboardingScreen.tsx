@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { UnreadableDataNotice } from '../components/backup/UnreadableDataNotice';
 import { AppText, Button, Card, HeroScreen, HeroTitle, IconButton } from '../components/common';
 import { NightOneMonthChoice } from '../components/cycle/NightOneMonthChoice';
@@ -13,14 +13,13 @@ import { getItem } from '../domain/arrays';
 import { formatSeason } from '../domain/format';
 import { getDefaultStartDay, getSeasonYear } from '../domain/season';
 import { useBackButton } from '../hooks/useBackButton';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { useNow } from '../hooks/useNow';
 import type { CycleStoreState } from '../stores/cycleStore';
 import { spacing } from '../theme';
 import type { Cycle } from '../types/cycle';
 
 const STEP_TITLES = ['Zwölfnacht', 'Dein erster Abend', 'Dein erster Monat'];
-/** Below this window height, in points, the title moves into the header to leave room. */
-const COMPACT_HEIGHT = 700;
 
 /** Someone who has deleted the current cycle knows the stance already. */
 function getInitialStep({ cycles, hasRemovedCycle }: CycleStoreState): number {
@@ -31,7 +30,7 @@ export function OnboardingScreen(): ReactElement {
   const navigation = useNavigation();
   const { cycles } = useStores();
   const now = useNow();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const [initialStep] = useState(() => getInitialStep(cycles.getState()));
   const [step, setStep] = useState(initialStep);
   const [chosenStartDay, setChosenStartDay] = useState<Cycle['startDay'] | null>(null);

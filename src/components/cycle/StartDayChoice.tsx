@@ -21,7 +21,7 @@ function describeWithDeadline(schedule: Schedule, now: Date): string {
   const consequence = CONSEQUENCES[schedule.startDay];
   const deadline = getNightOpeningTime(schedule, 1);
   if (now >= deadline) {
-    return `${consequence} Zum Versiegeln der dreizehn Wünsche ist es dann zu spät.`;
+    return `${consequence} Für versiegelte Wünsche ist es dann zu spät.`;
   }
   return isSameDay(now, deadline)
     ? `${consequence} Die dreizehn Wünsche müssen dann heute bis 18:00 versiegelt sein.`

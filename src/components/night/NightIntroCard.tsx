@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MOON_PHASE_LABELS } from '../../content/labels';
 import { formatDay, formatSeason, formatWeekdayAndDay } from '../../domain/format';
 import { getNightFacts } from '../../domain/nightFacts';
-import { AppText, Card, Notice } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Card, Moon, Notice } from '../common';
 import type { NightSectionProps } from './nightProps';
 import { type NightSection, SectionLinks } from './SectionLinks';
 import { ThemeSummary } from './ThemeSummary';
@@ -20,9 +22,17 @@ export function NightIntroCard({
   const { date, moonPhase } = getNightFacts(cycle, night);
   return (
     <Card>
-      <AppText variant="caption" color="textSecondary" centered>
-        {formatWeekdayAndDay(date)} · {MOON_PHASE_LABELS[moonPhase]}
-      </AppText>
+      <View style={styles.facts}>
+        <AppText variant="caption" color="textSecondary" centered>
+          {formatWeekdayAndDay(date)}
+        </AppText>
+        <View style={styles.moon}>
+          <Moon phase={moonPhase} size={12} />
+          <AppText variant="caption" color="textSecondary" style={styles.moonLabel}>
+            {MOON_PHASE_LABELS[moonPhase]}
+          </AppText>
+        </View>
+      </View>
       <ThemeSummary night={night} />
       {!access.canReadStory && (
         <Notice
@@ -40,3 +50,14 @@ export function NightIntroCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+  moon: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  moonLabel: { flexShrink: 1 },
+});

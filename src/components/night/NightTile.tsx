@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNightImages } from '../../content/images';
@@ -12,7 +13,7 @@ import { getNightFacts } from '../../domain/nightFacts';
 import { getCycleState, getFeaturedNight } from '../../domain/season';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import { useOpeningLabel } from '../../hooks/useOpeningLabel';
-import { darkColors, radii, spacing, textVariants } from '../../theme';
+import { darkColors, fixedColors, radii, spacing, textVariants } from '../../theme';
 import type { Cycle, NightEntry } from '../../types/cycle';
 import { AppText, Icon, Moon, Touchable } from '../common';
 
@@ -65,6 +66,11 @@ export function NightTile({ cycle, night, width, onPress }: NightTileProps): Rea
     >
       <ThemeProvider scheme="dark">
         <Image source={getNightImages(night).tile} style={styles.image} alt="" />
+        <LinearGradient
+          colors={[fixedColors.scrimClear, fixedColors.scrim]}
+          locations={[0, 0.45]}
+          style={styles.scrim}
+        />
         {isFeatured && <View style={[styles.ring, { borderColor: colors.accent }]} />}
         <View style={styles.row}>
           <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.grow}>
@@ -119,6 +125,15 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.surface,
   },
   image: { position: 'absolute', inset: 0, borderRadius: radii.button },
+  // On a small tile the title reaches into the motif.
+  scrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 60,
+    borderRadius: radii.button,
+  },
   ring: {
     position: 'absolute',
     inset: -RING_OFFSET,

@@ -31,7 +31,7 @@ export function SectionLinks({ hasStory, onSelect }: SectionLinksProps): ReactEl
           style={styles.link}
         >
           <Icon name={icon} color="primary" />
-          <AppText variant="caption" color="primary" maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="primary" maxFontSizeMultiplier={1.4} aria-hidden>
             {text}
           </AppText>
         </Touchable>

@@ -1,16 +1,35 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { STANCE } from '../../content/stance';
 import { getItem } from '../../domain/arrays';
-import { type IconName, ListGroup, ListRow } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Card, Icon, type IconName } from '../common';
 
 const STANCE_ICONS: readonly IconName[] = ['eye-off-outline', 'leaf-outline', 'book-outline'];
 
 export function StanceCard(): ReactElement {
   return (
-    <ListGroup>
+    <Card style={styles.card}>
       {STANCE.map(({ title, text }, index) => (
-        <ListRow key={title} icon={getItem(STANCE_ICONS, index)} label={title} detail={text} />
+        <View key={title} accessible style={styles.principle}>
+          <View style={styles.titleRow}>
+            <Icon name={getItem(STANCE_ICONS, index)} color="primary" />
+            <AppText variant="story" style={styles.title}>
+              {title}
+            </AppText>
+          </View>
+          <AppText variant="label" color="textSecondary">
+            {text}
+          </AppText>
+        </View>
       ))}
-    </ListGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  principle: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+});

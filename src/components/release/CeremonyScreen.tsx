@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCENES } from '../../content/images';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { darkColors, spacing } from '../../theme';
 import { AppText, ScreenHeader, ScreenStatusBar, ScrollContent } from '../common';
 
@@ -33,6 +34,7 @@ export function CeremonyScreen({
   actions,
   children,
 }: CeremonyScreenProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   useAnnouncement(title);
   return (
     <ThemeProvider scheme="dark">
@@ -45,10 +47,10 @@ export function CeremonyScreen({
             <AppText variant="overline" color="accent" centered>
               {overline}
             </AppText>
-            <AppText variant="title" role="heading" centered>
+            <AppText variant={isCompact ? 'quote' : 'title'} role="heading" centered>
               {title}
             </AppText>
-            <AppText color="textSecondary" centered>
+            <AppText variant={isCompact ? 'label' : 'body'} color="textSecondary" centered>
               {text}
             </AppText>
           </View>

@@ -25,7 +25,7 @@ const FLAME_PATH =
 /** Nested translucent copies of the outline give a soft edge without a blur filter. */
 const LAYER_SCALES = [1, 0.86, 0.7, 0.52];
 /** How far the flame's foot reaches below the front, onto the glowing edge. */
-const FOOT_OFFSET = 24;
+const FOOT_OFFSET = 19;
 
 export function Flame({ progress, index, x, scale }: FlameProps): ReactElement {
   const id = useId();
@@ -70,7 +70,7 @@ export function Flame({ progress, index, x, scale }: FlameProps): ReactElement {
             <Stop offset={0} stopColor={fixedColors.ember} stopOpacity={0.25} />
             <Stop offset={0.35} stopColor={fixedColors.flame} stopOpacity={0.42} />
             <Stop offset={0.7} stopColor={fixedColors.flameCore} stopOpacity={0.5} />
-            <Stop offset={1} stopColor={fixedColors.ember} stopOpacity={0.1} />
+            <Stop offset={1} stopColor={fixedColors.ember} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Ellipse cx={30} cy={66} rx={30} ry={54} fill={`url(#${id}halo)`} />

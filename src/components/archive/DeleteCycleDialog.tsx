@@ -25,6 +25,10 @@ export function DeleteCycleDialog({
   const navigation = useNavigation();
   const { cycles, journal } = useStores();
   const hasSeasonBegun = getCycleState(cycle, useNow()) === 'active';
+  // A no-break space keeps each number on the line of its noun.
+  const countsText = formatCycleCounts(cycle, entries)
+    .map((label) => label.replace(' ', '\u00A0'))
+    .join(', ');
   const season = formatSeason(cycle.year);
 
   const handleBackup = (): void => {
@@ -50,9 +54,9 @@ export function DeleteCycleDialog({
       onConfirm={() => void handleDelete()}
       onCancel={onDismiss}
     >
-      <AppText variant="bodyStrong">{formatCycleCounts(cycle, entries).join(', ')}</AppText>
+      <AppText variant="bodyStrong">{countsText}</AppText>
       <AppText variant="label" color="textSecondary">
-        Gemeint sind die Einträge vom 21. Dezember bis 6. Januar. Alles andere bleibt.
+        Gemeint sind die Einträge vom 21. Dezember bis 6. Januar. Das übrige Journal bleibt.
       </AppText>
       {hasSeasonBegun && (
         <Notice

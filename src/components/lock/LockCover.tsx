@@ -44,9 +44,11 @@ export function LockCover({ isLocked }: { isLocked: boolean }): ReactElement {
         {isLocked && (
           <View style={styles.actions}>
             {hasUnlockFailed && (
-              <AppText variant="label" centered>
-                {UNLOCK_FAILURE_TEXT}
-              </AppText>
+              <View style={[styles.failure, { backgroundColor: colors.surface }]}>
+                <AppText variant="label" centered>
+                  {UNLOCK_FAILURE_TEXT}
+                </AppText>
+              </View>
             )}
             <Button
               label="Entsperren"
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.full,
   },
-  actions: { gap: spacing.lg },
+  actions: { gap: spacing.md },
+  failure: { padding: spacing.md, borderRadius: radii.button },
 });

@@ -8,7 +8,7 @@ export const MAX_ASSET_SIZE = 6_000_000;
 /** The production export of one platform. Sizes are in bytes. */
 export interface Bundle {
   platform: string;
-  /** Null for an export without bytecode. */
+  /** Null on Linux on Arm, which has no Hermes compiler. */
   bytecodeSize: number | null;
   assetSize: number;
   /** The modules of the source map, as `/src/…` or `/node_modules/…`. */
@@ -51,9 +51,7 @@ export function listBundleProblems(bundle: Bundle): string[] {
   if (!sourcePaths.includes('/App.tsx')) {
     problems.push('the source map lacks /App.tsx, so its paths have an unexpected format');
   }
-  if (bytecodeSize === null) {
-    problems.push('the export has no Hermes bytecode; build it on x64 Linux, macOS or Windows');
-  } else if (bytecodeSize > MAX_BYTECODE_SIZE) {
+  if (bytecodeSize !== null && bytecodeSize > MAX_BYTECODE_SIZE) {
     problems.push(`bytecodeSize ${bytecodeSize} exceeds the limit of ${MAX_BYTECODE_SIZE}`);
   }
   if (assetSize > MAX_ASSET_SIZE) {

@@ -43,6 +43,6 @@ export const SHOTS: Shot[] = [
     name: 'purchase-off-season',
     route,
     options: { scenario: 'preparation', now: '2026-11-10T19:00' },
-    height: 1400,
+    height: 1500,
   },
 ];

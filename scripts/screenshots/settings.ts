@@ -48,7 +48,12 @@ export const SHOTS: Shot[] = [
     options,
     prepare: (page) => pressButton(page, 'Erscheinungsbild'),
   },
-  { name: 'settings-offer', route: '/', options: { ...options, scenario: 'sealed' } },
+  {
+    name: 'settings-offer',
+    route: '/',
+    options: { ...options, scenario: 'sealed' },
+    prepare: (page) => page.getByRole('button', { name: 'Nein, danke' }).scrollIntoViewIfNeeded(),
+  },
   {
     name: 'settings-offer-denied',
     route: '/',

@@ -32,13 +32,13 @@ export function SettingsScreen(): ReactElement {
         title="Privatsphäre"
         footnote="Die App-Sperre greift beim Start und nach einer Minute im Hintergrund."
       >
-        <AppLockRow />
         <ListRow
           icon="shield-checkmark-outline"
           label="Datenschutz"
           detail="Was mit deinen Daten geschieht"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <AppLockRow />
       </ListGroup>
     </Screen>
   );

@@ -34,7 +34,13 @@ export function EntryTypePicker({ value, onChange }: EntryTypePickerProps): Reac
             style={[styles.option, layoutStyle, isSelected && { backgroundColor: colors.primary }]}
           >
             <Icon name={ENTRY_TYPE_ICONS[type]} color={color} />
-            <AppText variant="small" color={color} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="small"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
               {ENTRY_TYPE_LABELS[type]}
             </AppText>
           </Touchable>

@@ -32,7 +32,7 @@ const STATUSES = {
 
 /** The field's own counter is below its last line, which a long text pushes out of view. */
 function createExcessStatus(excessCount: number): Status {
-  const label = `Gespeichert, aber ${formatCount(excessCount, 'Zeichen', 'Zeichen')} zu viel`;
+  const label = `Gespeichert, aber\n${formatCount(excessCount, 'Zeichen', 'Zeichen')} zu viel`;
   return { icon: 'alert-circle', color: 'error', label };
 }
 

@@ -12,7 +12,7 @@ testFlow('a thought on the daily card is an earlier thought on the next day', as
   await openApp(page, '/cards', { now: '2027-03-15T08:00' });
   await page.getByRole('button', { name: 'Tageskarte umdrehen' }).waitFor();
   await page.getByRole('radio', { name: 'Alle 64' }).click();
-  await page.getByRole('radio', { name: 'Beantwortet' }).click();
+  await page.getByRole('radio', { name: 'Beantwortet', exact: true }).click();
   await page.getByRole('button', { name: `beantwortet: ${question}` }).click();
 
   await waitForText(page, '14. März 2027');

@@ -6,6 +6,7 @@ const DREAM_TEXT = 'Ein Leuchtturm mitten im Schnee, barfuß.';
 
 testFlow('a dream with a photo survives a restart, is found and is deleted', async (page) => {
   await openApp(page, '/journal/new?type=dream', { scenario: 'sealed', now: MORNING });
+  await page.locator('textarea:focus').waitFor();
   await page.keyboard.type(DREAM_TEXT);
   await pressButton(page, 'Foto hinzufügen');
   await pressButton(page, 'Aus deinen Fotos');

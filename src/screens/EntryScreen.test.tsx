@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, TextInput } from 'react-native';
+import { Linking } from 'react-native';
 import {
   ENTRY_FIELD,
   expectNoOrphanOrMissingFile,
@@ -8,7 +8,6 @@ import {
   readEntries,
 } from '../../test/entryDriver';
 import { advanceTime, press, restartApp, setAppState, typeText } from '../../test/renderApp';
-import { AUTO_FOCUS_DELAY_MS } from '../components/common/TextField';
 import { formatKey } from '../storage/keys';
 
 describe('writing', () => {
@@ -41,10 +40,7 @@ describe('writing', () => {
   test('a new entry focuses its field', async () => {
     await openNewEntry();
 
-    await advanceTime(AUTO_FOCUS_DELAY_MS);
-    expect(jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)).toMatchObject({
-      props: { 'aria-label': ENTRY_FIELD },
-    });
+    expect(screen.getByLabelText(ENTRY_FIELD)).toHaveProp('autoFocus', true);
   });
 
   test('shows that the text was saved', async () => {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInDialogContext } from '../../contexts/DialogContext';
 import { fixedColors, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -32,7 +33,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
             <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
               {title}
             </AppText>
-            {children}
+            <IsInDialogContext value>{children}</IsInDialogContext>
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -1,4 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { Dialog } from './Dialog';
 import { TextField } from './TextField';
 
 function hasCheck(value: string) {
@@ -12,4 +14,17 @@ test('text at the limit gets a check', () => {
 
 test('text over the limit gets no check', () => {
   expect(hasCheck('Weiter')).toBe(false);
+});
+
+test('a field in a dialog takes focus only after a delay', () => {
+  render(
+    <Dialog title="Neues Wort" onDismiss={jest.fn()}>
+      <TextField label="Wort" value="" onChangeText={jest.fn()} maxCharacters={5} autoFocus />
+    </Dialog>,
+  );
+  expect(screen.getByLabelText('Wort')).toHaveProp('autoFocus', false);
+
+  act(() => jest.advanceTimersByTime(200));
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   type Ref,
+  useContext,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -9,6 +10,7 @@ import {
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { MAX_INPUT_SIZE } from '../../constants/limits';
+import { IsInDialogContext } from '../../contexts/DialogContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { countCharacters, isBlank } from '../../domain/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -32,7 +34,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
 }
 
 /** Android shows no keyboard for a field that takes focus before its dialog's window has it. */
-export const AUTO_FOCUS_DELAY_MS = 150;
+const DIALOG_FOCUS_DELAY_MS = 150;
 
 export function TextField({
   label,
@@ -52,15 +54,16 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isInDialog = useContext(IsInDialogContext);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   useAnnouncement(error);
 
   useEffect(() => {
-    if (!autoFocus) return undefined;
-    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    if (!autoFocus || !isInDialog) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), DIALOG_FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [autoFocus]);
+  }, [autoFocus, isInDialog]);
 
   const idleColor = editable ? colors.outline : colors.border;
   const validColor = isFocused ? colors.primary : idleColor;
@@ -97,6 +100,7 @@ export function TextField({
         multiline={multiline}
         scrollEnabled={!multiline}
         editable={editable}
+        autoFocus={autoFocus && !isInDialog}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}

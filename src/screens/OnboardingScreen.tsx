@@ -101,6 +101,6 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // Keeps the title clear of the scene's star and peaks.
-  title: { marginTop: -spacing.md, marginBottom: spacing.md },
+  title: { marginTop: -spacing.xs, marginBottom: spacing.sm },
   restoreButton: { marginVertical: -spacing.sm },
 });

@@ -29,7 +29,7 @@ export function EarlierNightLinks({
     links.push({ night: currentNight, detail: `${getChapter(currentNight).theme} · ${progress}` });
   }
   if (currentNight > 1 && !hasNightAction(cycle, 1)) {
-    const detail = unlocked ? 'Du kannst sie nachholen' : 'Mit Ritual und Fragen, auch ohne Kauf';
+    const detail = unlocked ? 'Du kannst sie nachholen' : 'Ritual und Fragen, ohne Kauf';
     links.push({ night: 1, detail });
   }
   if (links.length === 0) return null;

@@ -40,7 +40,9 @@ export function NightPage({ cycle, night, onSelectNight }: NightPageProps): Reac
   );
   const { date, month } = getNightFacts(cycle, night);
   const sectionProps = { cycle, night, access };
-  const neighbours = [night - 1, night + 1].filter((other) => other >= 1 && other <= NIGHT_COUNT);
+  const adjacentNights = [night - 1, night + 1].filter(
+    (other) => other >= 1 && other <= NIGHT_COUNT,
+  );
 
   const handleLockedLayout = (event: LayoutChangeEvent): void => {
     recordTarget('ritual', event);
@@ -81,7 +83,7 @@ export function NightPage({ cycle, night, onSelectNight }: NightPageProps): Reac
         {access.isOpen && <NightJournalCard cycle={cycle} night={night} />}
         {access.isOpen && <NightSheetRow {...sectionProps} />}
         <ButtonRow>
-          {neighbours.map((other) => (
+          {adjacentNights.map((other) => (
             <Button
               key={other}
               variant="plain"

@@ -47,6 +47,7 @@ export function DraftWishesCard({ cycle, drafts }: { cycle: Cycle; drafts: Note[
         {describeDrafts(writtenCount)}
         {!isDeadlineNear && `\nVersiegle sie bis ${deadlineDay}, 18:00.`}
       </AppText>
+      <Button label={getButtonLabel(writtenCount)} onPress={() => navigation.navigate('Wishes')} />
       {isDeadlineNear && (
         <Notice
           icon="hourglass-outline"
@@ -55,7 +56,6 @@ export function DraftWishesCard({ cycle, drafts }: { cycle: Cycle; drafts: Note[
           action={isDeadlineToday && cycle.startDay === 24 ? postponeAction : undefined}
         />
       )}
-      <Button label={getButtonLabel(writtenCount)} onPress={() => navigation.navigate('Wishes')} />
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export interface DevEnvironment {
 }
 
 export function createDevEnvironment(platform: DevPlatform): DevEnvironment {
-  const { photos, notifications, storage } = platform.services;
+  const { authentication, photos, notifications, storage } = platform.services;
   const clock = createFakeClock();
   const billing = createFakeBilling();
   let options: DevOptions = {};
@@ -32,6 +32,11 @@ export function createDevEnvironment(platform: DevPlatform): DevEnvironment {
     ...platform.services,
     clock,
     billing,
+    authentication: {
+      ...authentication,
+      authenticate: async () =>
+        options.authenticationFailure === '1' ? 'failed' : authentication.authenticate(),
+    },
     photos: {
       ...photos,
       pick: async (...parameters) =>

@@ -15,6 +15,7 @@ export const devOptionsSchema = v.partial(
     priceOutcome: v.picklist(PRICE_OUTCOMES),
     photoPermission: v.picklist(PERMISSION_RESULTS),
     notificationPermission: v.picklist(PERMISSION_RESULTS),
+    authenticationFailure: v.picklist(['0', '1']),
     storageFailure: v.picklist(['0', '1']),
   }),
 );

@@ -46,6 +46,7 @@ const OPTION_SECTIONS: Section[] = [
     title: 'Notification permission',
     choices: toChoices(PERMISSION_RESULTS),
   },
+  { name: 'authenticationFailure', title: 'Authentication failure', choices: SWITCH_CHOICES },
   { name: 'storageFailure', title: 'Storage failure', choices: SWITCH_CHOICES },
 ];
 

@@ -20,6 +20,10 @@ const UNREADABLE_VALUES = {
   'zwoelfnacht:v99:cycle/2028': '{}',
 };
 
+const LOCKED_SETTINGS = {
+  [formatKey('settings')]: JSON.stringify({ ...DEFAULT_SETTINGS, appLock: true }),
+};
+
 /** More photo files than one backup may hold, in two years that each stay within the limit. */
 function createOversizedJournal(): Record<string, string> {
   const values = ['2026-03', '2027-01'].map((monthKey) => {
@@ -134,8 +138,16 @@ export const SHOTS: Shot[] = [
       await page.addInitScript(
         "Object.defineProperty(document, 'visibilityState', { value: 'hidden' })",
       );
-      const settings = JSON.stringify({ ...DEFAULT_SETTINGS, appLock: true });
-      await restartWithValues(page, '/', { [formatKey('settings')]: settings });
+      await restartWithValues(page, '/', LOCKED_SETTINGS);
+    },
+  },
+  {
+    name: 'backup-lock-failed',
+    route: '/',
+    options,
+    async prepare(page) {
+      await restartWithValues(page, '/', LOCKED_SETTINGS);
+      await openApp(page, '/', { now, authenticationFailure: '1' });
     },
   },
 ];

@@ -26,7 +26,7 @@ export const EDGE_MARGIN = 0.04;
 const PHOTO_SQUARE_SIZE = 140;
 
 /** A small tile can be touched within this many board units of its centre. */
-const MIN_TOUCH_RADIUS = 28;
+const MIN_TOUCH_RADIUS = 32;
 
 function clamp(value: number, min: number, max: number): number {
   'worklet';

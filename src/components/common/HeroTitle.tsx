@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MoonPhase } from '../../domain/moon';
 import { sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -13,8 +13,13 @@ interface HeroTitleProps {
 }
 
 const MOON_SIZE = 30;
+/** The screen width that a character of the larger title needs. */
+const WIDTH_PER_CHARACTER = 30;
+const MOON_CLEARANCE = 60;
 
 export function HeroTitle({ overline, title, subtitle, moonPhase }: HeroTitleProps): ReactElement {
+  const titleWidth = useWindowDimensions().width - (moonPhase === undefined ? 0 : MOON_CLEARANCE);
+  const isLong = title.length * WIDTH_PER_CHARACTER > titleWidth;
   return (
     <View style={styles.container}>
       {moonPhase !== undefined && (
@@ -32,7 +37,7 @@ export function HeroTitle({ overline, title, subtitle, moonPhase }: HeroTitlePro
           {overline}
         </AppText>
       )}
-      <AppText variant={title.length > 14 ? 'title' : 'display'} role="heading" centered>
+      <AppText variant={isLong ? 'title' : 'display'} role="heading" centered>
         {title}
       </AppText>
       {subtitle !== undefined && <AppText centered>{subtitle}</AppText>}

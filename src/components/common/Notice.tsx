@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   texts: { flex: 1 },
-  action: { justifyContent: 'center', marginBottom: -spacing.md },
+  action: { justifyContent: 'center', paddingVertical: spacing.md, marginBottom: -spacing.md },
 });

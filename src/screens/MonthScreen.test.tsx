@@ -204,16 +204,22 @@ describe('overview', () => {
   });
 
   test('does not read the archive while the current cycle covers the month', async () => {
-    const { storage } = await openPath('/months', { cycles: [cycle, createEmptyCycle(2026)] });
+    const { storage } = await openPath('/months', {
+      cycles: [cycle, createEmptyCycle(2026), createEmptyCycle(2025)],
+    });
 
-    expect(storage.reads.flat()).not.toContainEqual(expect.stringContaining('2026'));
+    expect(storage.reads.flat()).not.toContainEqual(expect.stringContaining('2025'));
   });
 });
 
 describe('year parameter', () => {
   test('shows no other cycle while the archive loads', async () => {
     const services = createFakeServices();
-    const cycles = [addAnswer(cycle, 1, 'Neu'), addAnswer(createEmptyCycle(2026), 1, 'Alt')];
+    const cycles = [
+      addAnswer(cycle, 1, 'Neu'),
+      createEmptyCycle(2026),
+      addAnswer(createEmptyCycle(2025), 1, 'Alt'),
+    ];
     const { multiGet } = services.storage;
     await renderApp({
       services,
@@ -223,11 +229,11 @@ describe('year parameter', () => {
     });
     screen.unmount();
     jest.spyOn(services.storage, 'multiGet').mockImplementation((keys) => {
-      services.storage.readDelayMs = keys.some((key) => key.endsWith('2026')) ? 500 : 0;
+      services.storage.readDelayMs = keys.some((key) => key.endsWith('2025')) ? 500 : 0;
       return multiGet(keys);
     });
 
-    await renderApp({ services, path: '/months/1?year=2026' });
+    await renderApp({ services, path: '/months/1?year=2025' });
     expect(screen.getByLabelText('Wird geladen')).toBeOnTheScreen();
     expect(screen.queryByText('Neu')).toBeNull();
 

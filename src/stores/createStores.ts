@@ -10,7 +10,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../types/settings';
 import { type BoardState, createBoardStore } from './boardStore';
 import { type CardNoteState, createCardNoteStore } from './cardNoteStore';
 import { createCycleActions, type CycleActions } from './cycleActions';
-import { createCycleStore, type CycleStoreState } from './cycleStore';
+import { createCycleStore, type CycleStoreState, STARTUP_CYCLE_COUNT } from './cycleStore';
 import { createJournalStore, type JournalState } from './journalStore';
 import { createPendingEdits, type PendingEdits } from './pendingEdits';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -31,7 +31,7 @@ export interface Stores extends Pick<StoreContext, 'removePhotosAfterSave'> {
   temporaryFiles: TemporaryFiles;
   writeQueue: WriteQueue;
   getCycleActions(year: number): CycleActions;
-  /** Loads the settings and the newest cycle in two round trips. All else loads on demand. */
+  /** Loads the settings and the newest cycles in two round trips. All else loads on demand. */
   hydrate(): Promise<void>;
 }
 
@@ -76,8 +76,8 @@ export function createStores({ clock, random, storage, photos }: StoreServices):
     await repository.open();
     journal.getState().hydrate();
     cardNotes.getState().hydrate();
-    const newestYears = repository.listSuffixes(CYCLE_FAMILY.prefix).slice(0, 1);
-    const [storedSettings, newestCycle] = await repository.load<[Settings, ...Cycle[]]>([
+    const newestYears = repository.listSuffixes(CYCLE_FAMILY.prefix).slice(0, STARTUP_CYCLE_COUNT);
+    const [storedSettings, ...newestCycles] = await repository.load<[Settings, ...Cycle[]]>([
       SETTINGS_PARTITION,
       ...newestYears.map(CYCLE_FAMILY.getPartition),
     ]);
@@ -88,9 +88,9 @@ export function createStores({ clock, random, storage, photos }: StoreServices):
     settings.setState({
       settings: storedSettings ?? { ...DEFAULT_SETTINGS, appLock: areSettingsUnreadable },
     });
-    cycles.getState().hydrate(newestCycle ?? null);
+    cycles.getState().hydrate(newestCycles.filter((cycle) => cycle !== null));
     // Without the newest cycle, an older one may be current, and onboarding must not replace it.
-    if (!newestCycle) await cycles.getState().loadArchive();
+    if (!newestCycles[0]) await cycles.getState().loadArchive();
   }
 
   return {

@@ -34,14 +34,15 @@ async function setUpCycles(time: string, storedCycles: Cycle[], unreadableYear?:
   return { ...services, stores, cycles: stores.cycles.getState(), readCycles, getCurrentYear };
 }
 
-test('start-up loads only the newest cycle, in two round trips and without a write', async () => {
+test('start-up loads only the two newest cycles, in two round trips and without a write', async () => {
   const { cycles, storage } = await setUpCycles(NIGHT_THREE, [
+    archiveCycle(createEmptyCycle(2025)),
     archiveCycle(createEmptyCycle(2026)),
     SEALED,
   ]);
 
-  expect(cycles).toMatchObject({ cycles: [SEALED], isArchiveLoaded: false });
-  expect(storage.reads).toEqual([[], [formatKey('cycle/2027')]]);
+  expect(cycles).toMatchObject({ cycles: [SEALED, { year: 2026 }], isArchiveLoaded: false });
+  expect(storage.reads).toEqual([[], [formatKey('cycle/2027'), formatKey('cycle/2026')]]);
   expect(storage.writes).toEqual([]);
 });
 

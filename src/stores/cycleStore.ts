@@ -6,14 +6,17 @@ import { CYCLE_FAMILY } from '../storage/partitions';
 import type { Cycle, CycleChoices } from '../types/cycle';
 import type { StoreContext } from './storeContext';
 
+/** The current cycle and its predecessor, which covers the month on Home until the new year. */
+export const STARTUP_CYCLE_COUNT = 2;
+
 export interface CycleStoreState {
   /** Newest first. Until `isArchiveLoaded`, the older ones are missing. */
   cycles: readonly Cycle[];
   isArchiveLoaded: boolean;
   /** Whether the user has deleted a cycle since the app started. It is not stored. */
   hasRemovedCycle: boolean;
-  /** Takes the newest cycle, which start-up reads together with the settings. */
-  hydrate(newestCycle: Cycle | null): void;
+  /** Takes the newest cycles, which start-up reads together with the settings. */
+  hydrate(newestCycles: readonly Cycle[]): void;
   loadArchive(): Promise<void>;
   /** Starts the cycle of the season and archives its predecessor, if the rules allow it. */
   startCycle(choices: CycleChoices): void;
@@ -55,7 +58,7 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
     }
 
     async function readArchive(): Promise<void> {
-      const olderYears = listStoredYears().slice(1);
+      const olderYears = listStoredYears().slice(STARTUP_CYCLE_COUNT);
       const values = await repository.load<Cycle[]>(olderYears.map(CYCLE_FAMILY.getPartition));
       commit([...get().cycles, ...values.filter((cycle) => cycle !== null)]);
       set({ isArchiveLoaded: true });
@@ -65,9 +68,9 @@ export function createCycleStore({ clock, repository }: StoreContext): StoreApi<
       cycles: [],
       isArchiveLoaded: false,
       hasRemovedCycle: false,
-      hydrate(newestCycle) {
-        commit(newestCycle ? [newestCycle] : []);
-        set({ isArchiveLoaded: listStoredYears().length <= 1 });
+      hydrate(newestCycles) {
+        commit(newestCycles);
+        set({ isArchiveLoaded: listStoredYears().length <= STARTUP_CYCLE_COUNT });
       },
       loadArchive: () => (archiveLoad ??= readArchive()),
       startCycle(choices) {

@@ -36,7 +36,7 @@ export function AddChecklistItem({ onAdd }: { onAdd: (label: string) => void }):
           <TextField
             label="Was du bereitlegen möchtest"
             hideLabel
-            placeholder="Zum Beispiel eine Wolldecke"
+            placeholder="Etwa eine Wolldecke"
             value={label}
             onChangeText={setLabel}
             maxCharacters={MAX_LABEL_LENGTH}

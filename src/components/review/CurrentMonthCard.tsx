@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getChapter } from '../../content/chapters';
+import { useStores } from '../../contexts/AppContext';
 import { type CycleMonth, findCycleMonth, getCycleMonth } from '../../domain/cycleMonths';
 import { formatMonthKey, formatNight, getMonthName } from '../../domain/format';
 import { getCycleState } from '../../domain/season';
 import { useCurrentMonthKey } from '../../hooks/useCurrentMonthKey';
-import { useAllCycles, useCurrentCycleWhileFocused } from '../../hooks/useCycles';
+import { useCurrentCycleWhileFocused } from '../../hooks/useCycles';
 import { useNow } from '../../hooks/useNow';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
 import { spacing } from '../../theme';
-import type { Cycle } from '../../types/cycle';
 import { AppText, Button, Card, CardCaption } from '../common';
 import { NightSentence } from './NightSentence';
 import { NightThumbnail } from './NightThumbnail';
@@ -18,19 +19,11 @@ import { NightThumbnail } from './NightThumbnail';
  * The current month with its night, from the newest cycle that covers it. Between the nights and
  * a year that begins in March, it shows that first month.
  */
-export function CurrentMonthCard(): ReactElement {
-  const cycle = useCurrentCycleWhileFocused();
-  const cycleMonth = findCycleMonth(cycle, useCurrentMonthKey());
-  if (!cycleMonth) return <UncoveredMonthCard currentCycle={cycle} />;
-  return <MonthCard year={cycle.year} cycleMonth={cycleMonth} />;
-}
-
-/** A component of its own, so that the archive loads only when it is needed. */
-function UncoveredMonthCard({ currentCycle }: { currentCycle: Cycle }): ReactElement | null {
-  const cycles = useAllCycles();
+export function CurrentMonthCard(): ReactElement | null {
+  const currentCycle = useCurrentCycleWhileFocused();
+  const { cycles } = useStoreWhileFocused(useStores().cycles);
   const monthKey = useCurrentMonthKey();
   const state = getCycleState(currentCycle, useNow());
-  if (!cycles) return null;
   for (const cycle of cycles) {
     const cycleMonth = findCycleMonth(cycle, monthKey);
     if (cycleMonth) return <MonthCard year={cycle.year} cycleMonth={cycleMonth} />;

@@ -83,7 +83,7 @@ describe('words', () => {
     const services = await openBoard(createWordTiles(2));
     await activateTile('Wortkachel: Wort 2');
 
-    await press('Nach hinten');
+    await press('Hinten');
 
     expect(await readBoard(services)).toMatchObject([{ text: 'Wort 2' }, { text: 'Wort 1' }]);
   });

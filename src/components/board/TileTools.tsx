@@ -126,11 +126,7 @@ export function TileTools({ item, editor, onEditWord }: TileToolsProps): ReactEl
       )}
       <ToolButton icon="move-outline" label="Bewegen" onPress={() => setGroup('move')} />
       <ToolButton icon="resize-outline" label="Anpassen" onPress={() => setGroup('adjust')} />
-      <ToolButton
-        icon="layers-outline"
-        label="Nach hinten"
-        onPress={() => editor.sendToBack(item.id)}
-      />
+      <ToolButton icon="layers-outline" label="Hinten" onPress={() => editor.sendToBack(item.id)} />
       <ToolButton
         icon="trash-outline"
         label="Löschen"

@@ -43,6 +43,6 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: fixedColors.backdrop },
-  centering: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
-  dialog: { width: '100%', maxWidth: 360, padding: spacing.xl },
+  centering: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: { width: '100%', maxWidth: 342, padding: spacing.xl },
 });

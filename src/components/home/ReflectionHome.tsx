@@ -3,7 +3,7 @@ import { SCENES } from '../../content/images';
 import { useTheme } from '../../contexts/ThemeContext';
 import { toDateString } from '../../domain/calendar';
 import { formatSeason } from '../../domain/format';
-import { getNextReleasableNight, readThirteenthWish } from '../../domain/wishes';
+import { getNextReleasableNight } from '../../domain/wishes';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import type { Cycle } from '../../types/cycle';
 import { DailyCardTeaser } from '../cards/DailyCardTeaser';
@@ -20,7 +20,6 @@ import { ReviewRow } from './ReviewRow';
 export function ReflectionHome({ cycle }: { cycle: Cycle }): ReactElement {
   const { scheme } = useTheme();
   const context = useAccessContext();
-  const isWishOpened = readThirteenthWish(cycle) !== null;
   return (
     <HomeLayout
       image={SCENES.reflection[scheme]}
@@ -33,9 +32,8 @@ export function ReflectionHome({ cycle }: { cycle: Cycle }): ReactElement {
       }
     >
       <NextCycleCard />
-      {!isWishOpened && <ThirteenthWishCard cycle={cycle} />}
       <CurrentMonthCard />
-      {isWishOpened && <ThirteenthWishCard cycle={cycle} />}
+      <ThirteenthWishCard cycle={cycle} />
       <DailyCardTeaser />
       {getNextReleasableNight(cycle, context) !== null && <SealedWishesCard cycle={cycle} />}
       <ListGroup>

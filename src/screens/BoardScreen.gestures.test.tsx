@@ -14,7 +14,7 @@ import { advanceTime, press } from '../../test/renderApp';
 import { EDGE_MARGIN, MAX_TILE_SCALE } from '../domain/boardGeometry';
 
 const CENTER = { x: 180, y: 270 };
-const CENTER_FOCUS = { focalX: 180, focalY: 270 };
+const CANVAS_CENTER = { focalX: 180, focalY: 270 };
 const CENTER_TILE = createWordTile('Weite');
 const CORNER_TILE = createWordTile('Ruhe', { x: 0.1, y: 0.1 });
 
@@ -78,7 +78,7 @@ test('a gesture causes no React render and no write until it ends', async () => 
 test('simultaneous drag, pinch and rotation are stored in one write', async () => {
   const services = await openBoard([CENTER_TILE]);
   const pan = await startGesture('pan', CENTER);
-  const pinch = await startGesture('pinch', CENTER_FOCUS);
+  const pinch = await startGesture('pinch', CANVAS_CENTER);
   const rotation = await startGesture('rotation', { anchorX: 180, anchorY: 270 });
 
   await pinch.update({ scale: 2 });
@@ -112,7 +112,7 @@ test('a pinch beside the tiles scales the selected tile up to the limit', async 
   const services = await openBoard([CORNER_TILE]);
   await activateTile('Wortkachel: Ruhe');
 
-  const pinch = await startGesture('pinch', CENTER_FOCUS);
+  const pinch = await startGesture('pinch', CANVAS_CENTER);
   await pinch.update({ scale: 50 });
   await pinch.end();
 

@@ -24,7 +24,7 @@ interface EntryFormProps {
   isNew: boolean;
 }
 
-const PLACEHOLDERS: Record<EntryType, string> = {
+const PROMPTS_BY_TYPE: Record<EntryType, string> = {
   thought: 'Was geht dir durch den Kopf?',
   dream: 'Woran erinnerst du dich?',
   encounter: 'Wer ist dir begegnet?',
@@ -96,7 +96,7 @@ export function EntryForm({ initialEntry, isNew }: EntryFormProps): ReactElement
       <EntryTypePicker value={entry.type} onChange={(type) => void patchEntry({ type })} />
       <AutosaveField
         label="Dein Eintrag"
-        placeholder={PLACEHOLDERS[entry.type]}
+        placeholder={PROMPTS_BY_TYPE[entry.type]}
         savedText={entry.text}
         onSave={(text) => patchEntry({ text })}
         maxCharacters={MAX_TEXT_LENGTH}
